@@ -1,6 +1,4 @@
-import { addDays } from 'date-fns';
-
-const REPEAT_INTERVAL_DAYS = { daily: 1, weekly: 7 };
+import { getNextOccurrence } from '../../src/native/getNextOccurrence';
 
 /** Shows reminders with the Notification API, for as long as the page stays open. */
 export function createReminders() {
@@ -18,19 +16,14 @@ export function createReminders() {
     };
   }
 
-  function scheduleNotification(notification) {
-    let date = new Date(notification.timestamp);
-    while (date <= Date.now()) {
-      date = addDays(date, REPEAT_INTERVAL_DAYS[notification.repeat]);
-    }
-
+  function scheduleNotification(notification, afterTimestamp) {
+    const timestamp = getNextOccurrence(notification, afterTimestamp);
     const timerId = setTimeout(() => {
-      const nextDate = addDays(date, REPEAT_INTERVAL_DAYS[notification.repeat]);
-      scheduleNotification({ ...notification, timestamp: nextDate.getTime() });
+      scheduleNotification(notification, Math.max(timestamp, Date.now()));
       if (isPermitted()) {
         showNotification(notification);
       }
-    }, date - Date.now());
+    }, timestamp - Date.now());
     timerIds.set(notification.id, timerId);
   }
 
@@ -46,7 +39,7 @@ export function createReminders() {
 
     async replaceAll({ notifications }) {
       clearTimers();
-      notifications.forEach(scheduleNotification);
+      notifications.forEach(notification => scheduleNotification(notification, Date.now()));
     },
 
     cancelAll: async () => clearTimers(),
