@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">売り稽古</string>
+</resources>
