@@ -54,7 +54,9 @@ export function Pager({ pageIndex, onPageChange, style, children }) {
       onResponderTerminationRequest={() => false}
       onResponderTerminate={resetDrag}
     >
-      <View style={[styles.track, dragOffset === 0 && styles.animated, { transform }]}>
+      <View
+        style={[styles.track, dragOffset === 0 ? styles.animated : styles.dragging, { transform }]}
+      >
         {pages.map((page, index) => (
           <View
             key={page.key}
@@ -74,5 +76,7 @@ const styles = StyleSheet.create({
   viewport: { overflow: 'clip', touchAction: 'pan-y' },
   track: { flex: 1, flexDirection: 'row', userSelect: 'none' },
   animated: { transitionProperty: 'transform', transitionDuration: '250ms' },
+  // Keeps the mouse release from clicking the button under the pointer.
+  dragging: { pointerEvents: 'none' },
   page: { width: '100%' },
 });
