@@ -1,0 +1,13 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../tokens/layout';
+
+/** A row. `gap` is a spacing key; `align` and `justify` are flexbox values. */
+export function Row({ gap = 'md', align = 'center', justify, wrap = false, style, ...props }) {
+  const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  return <View style={[styles.row, wrap && styles.wrap, layout, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

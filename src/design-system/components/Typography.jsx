@@ -1,0 +1,35 @@
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from '../theme';
+import { containsJapanese, getFontStyle, TEXT_VARIANTS } from '../tokens/typography';
+
+/**
+ * All text. `variant` is a key of TEXT_VARIANTS and `color` a theme colour key. The font follows
+ * the text, not the interface language, so Japanese always gets Japanese glyph shapes.
+ */
+export function Typography({ variant = 'body', color = 'text', align, style, children, ...props }) {
+  const { colors } = useTheme();
+  const isJapanese = containsJapanese(String(children));
+  return (
+    <Text
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
+      style={[
+        isJapanese ? japaneseStyles[variant] : latinStyles[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...props}
+    >
+      {children}
+    </Text>
+  );
+}
+
+function createVariantStyles(isJapanese) {
+  const variants = Object.keys(TEXT_VARIANTS);
+  return StyleSheet.create(
+    Object.fromEntries(variants.map(variant => [variant, getFontStyle(variant, isJapanese)])),
+  );
+}
+
+const latinStyles = createVariantStyles(false);
+const japaneseStyles = createVariantStyles(true);
