@@ -1,0 +1,18 @@
+export function sumBy(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+export function indexById(records) {
+  return Object.fromEntries(records.map(record => [record.id, record]));
+}
+
+/** Returns a copy of `items` ordered by a string or number key. `order` is 'asc' or 'desc'. */
+export function sortBy(items, getKey, order = 'asc') {
+  const direction = order === 'asc' ? 1 : -1;
+  return [...items].sort((first, second) => {
+    const firstKey = getKey(first);
+    const secondKey = getKey(second);
+    if (firstKey === secondKey) return 0;
+    return firstKey < secondKey ? -direction : direction;
+  });
+}
