@@ -1,0 +1,29 @@
+import { useCallback, useEffect, useState } from 'react';
+import { openStore } from '../stores/openStore';
+import { StorageError } from '../stores/persistence/StorageError';
+
+/** Opens the store. `failureCode` is a StorageError code or 'read_failed'. */
+export function useLaunch(services) {
+  const [result, setResult] = useState({ store: null, failureCode: null });
+
+  const launch = useCallback(async () => {
+    try {
+      setResult({ store: await openStore(services), failureCode: null });
+    } catch (error) {
+      const failureCode = error instanceof StorageError ? error.code : 'read_failed';
+      setResult({ store: null, failureCode });
+    }
+  }, [services]);
+
+  useEffect(() => {
+    launch();
+  }, [launch]);
+
+  function retryLaunch() {
+    // Removing the recovery screen prevents a second tap from opening a second store.
+    setResult({ store: null, failureCode: null });
+    launch();
+  }
+
+  return { ...result, retryLaunch };
+}

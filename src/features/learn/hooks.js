@@ -1,0 +1,28 @@
+import { useSelector } from 'react-redux';
+import { listStepCards } from '../../content/steps';
+import { useToday } from '../../hooks/useToday';
+import { useLocale } from '../../i18n';
+import { selectProducts } from '../../stores/products';
+import { selectQueuedItemIds } from '../../stores/quizResults';
+import { selectDueReplyCount } from '../../stores/replies';
+import { selectCourse } from '../../stores/settings';
+
+/** Returns, by skill id, one line on what is waiting in the drill or else on what it is. */
+export function useDrillSummaries() {
+  const { t, language } = useLocale('learn');
+  const today = useToday();
+  const course = useSelector(selectCourse);
+  const dueCount = useSelector(state => selectDueReplyCount(state, today));
+  const queuedCount = useSelector(state => selectQueuedItemIds(state).length);
+  const productCount = useSelector(
+    state => selectProducts(state).filter(product => product.currentWeek !== 'done').length,
+  );
+  const summarize = (skillId, count) =>
+    count > 0 ? t(`waiting.${skillId}`, { count }) : t(`about.${skillId}`);
+  return {
+    comeback: summarize('comeback', dueCount),
+    steps: t('about.steps', { stepCount: listStepCards(language, course).length }),
+    industry: summarize('industry', queuedCount),
+    product: summarize('product', productCount),
+  };
+}

@@ -1,0 +1,89 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useController, useForm } from 'react-hook-form';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { object, string } from 'yup';
+import { BirthYearField } from '../../../components/BirthYearField';
+import { ROUTES } from '../../../components/routes';
+import {
+  Button,
+  Card,
+  ChoiceCard,
+  FieldFrame,
+  shadows,
+  spacing,
+  Stack,
+} from '../../../design-system';
+import { createBirthYearRule, parseBirthYear } from '../../../domain/birthYear';
+import { COURSES } from '../../../domain/catalog';
+import { useLocale } from '../../../i18n';
+import { DEFAULT_SETTINGS, settingsChanged } from '../../../stores/settings';
+import { Hero } from '../components/Hero';
+
+export function OnboardingScreen({ navigation }) {
+  const { t } = useLocale('onboarding');
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const schema = object({
+    birthYear: createBirthYearRule(new Date().getFullYear()),
+    course: string(),
+  });
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { birthYear: '', course: DEFAULT_SETTINGS.course },
+  });
+  const { field: courseField } = useController({ control: form.control, name: 'course' });
+
+  function finishOnboarding({ birthYear, course }) {
+    dispatch(settingsChanged({ onboarded: true, birthYear: parseBirthYear(birthYear), course }));
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.page}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+        <Hero />
+        <Card gap="lg" style={styles.card}>
+          <FieldFrame label={t('courseQuestion')}>
+            <Stack gap="sm" role="radiogroup" aria-label={t('common:course.label')}>
+              {COURSES.map(course => (
+                <ChoiceCard
+                  key={course}
+                  title={t(`common:course.${course}`)}
+                  subtitle={t(`common:courseDescription.${course}`)}
+                  isSelected={courseField.value === course}
+                  onPress={() => courseField.onChange(course)}
+                />
+              ))}
+            </Stack>
+          </FieldFrame>
+          <BirthYearField form={form} />
+        </Card>
+        <Button
+          kind="link"
+          size="compact"
+          label={t('restore')}
+          onPress={() => navigation.navigate(ROUTES.restoreData)}
+        />
+      </ScrollView>
+      <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+        <Button label={t('getStarted')} onPress={form.handleSubmit(finishOnboarding)} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  card: {
+    marginTop: -spacing.xxl,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.xs,
+    boxShadow: shadows.raised,
+  },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+});
