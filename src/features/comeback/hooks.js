@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { createRound, ROUND_TIMEOUT_MS, ROUNDS_PER_SESSION } from '../../domain/comeback';
+import { useIsForeground } from '../../hooks/useIsForeground';
+import { useServices } from '../../hooks/useServices';
+import { markDrillFinished } from '../../stores/finishedDrillDates';
+import { correctRoundToMissed, drawNextReply, recordRound } from '../../stores/rounds';
+
+/**
+ * Runs a ten-round session. `stage` is 'idle', 'prompt', 'voided', 'revealed' or 'finished'.
+ * `prompt` is the latest `{ reply, startTimestamp }`, and a result is `{ reply, round }`.
+ */
+export function useComebackSession({ startImmediately }) {
+  const dispatch = useDispatch();
+  const { haptics } = useServices();
+  const answeredPromptRef = useRef(null);
+
+  function drawPrompt(previousPrompt) {
+    const reply = dispatch(drawNextReply(previousPrompt?.reply.stepId));
+    return { reply, startTimestamp: Date.now() };
+  }
+
+  const [stage, setStage] = useState(startImmediately ? 'prompt' : 'idle');
+  const [prompt, setPrompt] = useState(() => (startImmediately ? drawPrompt(null) : null));
+  const [results, setResults] = useState([]);
+
+  function startRound() {
+    setPrompt(drawPrompt(prompt));
+    setStage('prompt');
+  }
+
+  function startSession() {
+    setResults([]);
+    startRound();
+  }
+
+  function answerRound(recalled) {
+    // A tap and the timeout can both arrive before the next render.
+    if (answeredPromptRef.current === prompt) return;
+    answeredPromptRef.current = prompt;
+    const round = createRound({ ...prompt, id: nanoid(), recalled, endTimestamp: Date.now() });
+    setResults([...results, { reply: prompt.reply, ...dispatch(recordRound(round)) }]);
+    setStage('revealed');
+    if (results.length + 1 === ROUNDS_PER_SESSION) dispatch(markDrillFinished());
+    haptics.trigger(round.recalled ? 'success' : 'warning');
+  }
+
+  function correctToMissed() {
+    const result = results[results.length - 1];
+    if (!result.round.recalled) return;
+    const round = dispatch(correctRoundToMissed(result));
+    setResults([...results.slice(0, -1), { ...result, round }]);
+  }
+
+  function continueSession() {
+    if (results.length === ROUNDS_PER_SESSION) setStage('finished');
+    else startRound();
+  }
+
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  if (stage === 'prompt' && !(isFocused && isForeground)) setStage('voided');
+
+  const handleTimeout = useEffectEvent(() => answerRound(false));
+  useEffect(() => {
+    if (stage !== 'prompt') return undefined;
+    const remainingMs = prompt.startTimestamp + ROUND_TIMEOUT_MS - Date.now();
+    const timer = setTimeout(() => handleTimeout(), remainingMs);
+    return () => clearTimeout(timer);
+  }, [stage, prompt]);
+
+  return { stage, prompt, results, startSession, answerRound, correctToMissed, continueSession };
+}

@@ -1,0 +1,6 @@
+import { ROUTES } from '../../components/routes';
+import { QuickComebackScreen } from './screens/QuickComebackScreen';
+
+export const comebackFeature = {
+  screens: { [ROUTES.quickComeback]: QuickComebackScreen },
+};
