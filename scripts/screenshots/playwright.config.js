@@ -1,0 +1,8 @@
+const baseConfig = require('../../playwright.config');
+
+module.exports = {
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.shots.js',
+  metadata: { buildMode: 'production' },
+};
