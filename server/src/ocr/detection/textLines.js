@@ -1,0 +1,54 @@
+import { getBoundingBox, getHeight, getOverlapX, getWidth, isSameRow } from '../boxes.js';
+import { findVerticalRules } from './rules.js';
+
+const MAX_LINE_COUNT = 600;
+
+function toLineBox({ left, top, right, bottom, y, length, thickness, angle, margin }) {
+  // The fitted thickness ignores a bump on a long line, but means nothing for a single glyph.
+  const isLong = length > 2 * thickness && Math.abs(angle) < 0.2;
+  const halfHeight = (thickness + 0.5 * Math.abs(angle) * length) / 2;
+  return {
+    left: left - margin,
+    top: (isLong ? y - halfHeight : top) - margin,
+    right: right + margin,
+    bottom: (isLong ? y + halfHeight : bottom) + margin,
+  };
+}
+
+function mergeTouchingBoxes(boxes) {
+  const merged = [];
+  for (const box of boxes.toSorted((a, b) => a.left - b.left)) {
+    const neighbor = merged.find(
+      other =>
+        isSameRow(other, box) &&
+        getOverlapX(other, box) > 0 &&
+        getHeight(getBoundingBox([other, box])) < 1.7 * Math.min(getHeight(other), getHeight(box)),
+    );
+    if (neighbor) Object.assign(neighbor, getBoundingBox([neighbor, box]));
+    else merged.push({ ...box });
+  }
+  return merged;
+}
+
+function splitIntoCells(page, box) {
+  const height = getHeight(box);
+  const edges = [-Infinity, ...findVerticalRules(page, box), Infinity];
+  return edges.slice(1).flatMap((cellRight, index) => {
+    const cellLeft = edges[index];
+    const overlap = getOverlapX(box, { left: cellLeft, right: cellRight });
+    if (overlap < Math.min(0.5 * height, 0.6 * getWidth(box))) return [];
+    const left = Math.max(box.left - 0.1 * height, cellLeft + 1.5);
+    const right = Math.min(box.right + 0.1 * height, cellRight - 1);
+    return right > left ? [{ ...box, left, right, cellLeft, cellRight }] : [];
+  });
+}
+
+/**
+ * Finds the lines of text on a rectified page. Each is a box with `cellLeft` and `cellRight`, the
+ * nearest vertical rule on either side, which is infinite where there is none.
+ */
+export async function findTextLines(detector, page) {
+  const regions = await detector.detectRegions(page);
+  const boxes = mergeTouchingBoxes(regions.slice(0, MAX_LINE_COUNT).map(toLineBox));
+  return boxes.flatMap(box => splitIntoCells(page, box));
+}

@@ -1,0 +1,26 @@
+import { createWorkerPool } from './pool/workerPool.js';
+
+export { RecognizerError } from './RecognizerError.js';
+
+const WORKER_ENVIRONMENT = {
+  // ONNX Runtime reads this while it loads, so it cannot be set from inside the worker.
+  ORT_DISABLE_TELEMETRY: '1',
+  // Limits glibc's per-thread arenas, which fragment under libvips.
+  MALLOC_ARENA_MAX: '2',
+};
+
+/**
+ * Creates the payslip recognizer: `workerCount` child processes behind a queue of at most
+ * `maxQueueLength` waiting scans. `timeoutMs` covers a scan's time in the queue and in a worker.
+ */
+export function createPayslipRecognizer({ workerCount, maxQueueLength, timeoutMs, logger }) {
+  const { start, isReady, run, close } = createWorkerPool({
+    workerUrl: new URL('./worker.js', import.meta.url),
+    environment: WORKER_ENVIRONMENT,
+    workerCount,
+    maxQueueLength,
+    timeoutMs,
+    logger,
+  });
+  return { start, isReady, recognize: run, close };
+}

@@ -1,0 +1,62 @@
+import { distance } from 'fastest-levenshtein';
+import { hasReliableLetters } from './confidence.js';
+import { createKeywordMatcher, isJapanese, normalizeLabel, vocabulary } from './vocabulary.js';
+
+const roleEntries = Object.entries(vocabulary.roles);
+const termRoles = new Map(
+  roleEntries.flatMap(([role, { terms }]) => terms.map(term => [normalizeLabel(term), role])),
+);
+// The order of the roles in the vocabulary is the precedence of their keywords.
+const keywordRules = roleEntries
+  .filter(([, { keywords }]) => keywords)
+  .map(([role, { keywords }]) => ({ role, matches: createKeywordMatcher(keywords) }));
+
+/** Returns the role of `text` if it is exactly one of the vocabulary's terms. */
+export function findTermRole(text) {
+  return termRoles.get(normalizeLabel(text));
+}
+
+function findKeywordRole(text) {
+  return keywordRules.find(rule => rule.matches(text))?.role;
+}
+
+function getAllowedEditCount(term) {
+  if (isJapanese(term)) return term.length < 3 ? 0 : Math.floor((term.length + 2) / 4);
+  return Math.min(2, Math.floor(term.length / 7));
+}
+
+/** Returns the role that the nearest terms share, or 'unreadable' when they disagree. */
+function findSimilarRole(text, isPlausibleTerm) {
+  const label = normalizeLabel(text);
+  const matches = [...termRoles]
+    .filter(([term]) => Math.abs(term.length - label.length) <= 2)
+    .map(([term, role]) => ({ term, role, editCount: distance(label, term) }))
+    .filter(({ term, editCount }) => editCount <= getAllowedEditCount(term))
+    .filter(({ term, editCount }) => isPlausibleTerm(term.length - label.length === editCount));
+  const fewestEdits = Math.min(...matches.map(match => match.editCount));
+  const roles = new Set(
+    matches.filter(match => match.editCount === fewestEdits).map(match => match.role),
+  );
+  return roles.size > 1 ? 'unreadable' : [...roles][0];
+}
+
+/**
+ * Returns the vocabulary role of a phrase; otherwise 'unknown' for a clearly read label that the
+ * vocabulary lacks, or 'unreadable' for one that could be a misreading of anything.
+ */
+export function classifyLabel(phrase) {
+  const { text } = phrase;
+  const termRole = findTermRole(text);
+  if (termRole) return termRole;
+
+  const bareText = text.replace(/\(.*/, '').replace(/[\d\s]+$/, '');
+  const literalRole = findKeywordRole(text) ?? findTermRole(bareText);
+  if (literalRole === 'cumulative') return literalRole;
+  if (!hasReliableLetters(phrase))
+    return findSimilarRole(bareText, () => true) ?? literalRole ?? 'unreadable';
+
+  // One clearly read kanji makes another word (業務給, 業績給), so only omissions are tolerated.
+  const isPlausibleTerm = hasOnlyOmissions => hasOnlyOmissions || !isJapanese(text);
+  const fallbackRole = normalizeLabel(text).length > 1 ? 'unknown' : 'unreadable';
+  return literalRole ?? findSimilarRole(bareText, isPlausibleTerm) ?? fallbackRole;
+}

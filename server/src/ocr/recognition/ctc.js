@@ -1,0 +1,22 @@
+const BLANK_CLASS = 0;
+
+/**
+ * Greedy CTC decoding: collapses repeated classes and drops blanks. Class `n` is
+ * `alphabet[n - 1]`. Each character keeps its first frame and its highest probability.
+ */
+export function decodeFrames(classes, probabilities, alphabet) {
+  const characters = [];
+  let previousClass = BLANK_CLASS;
+  classes.forEach((value, frame) => {
+    const frameClass = Number(value);
+    if (frameClass !== BLANK_CLASS) {
+      if (frameClass !== previousClass) {
+        characters.push({ text: alphabet[frameClass - 1], frame, confidence: 0 });
+      }
+      const character = characters.at(-1);
+      character.confidence = Math.max(character.confidence, probabilities[frame]);
+    }
+    previousClass = frameClass;
+  });
+  return characters;
+}

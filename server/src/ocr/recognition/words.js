@@ -1,0 +1,56 @@
+import { getCenterX, getWidth } from '../boxes.js';
+import { FRAME_WIDTH } from './recognitionModel.js';
+
+// The stock head has no class for these, or rarely reads them.
+const NEEDS_JAPANESE_HEAD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}〓▲△£€₹]/u;
+const DISPUTED_CONFIDENCE = 0.6;
+
+function joinCharacters(characters) {
+  const getLowestConfidence = pattern =>
+    Math.min(
+      1,
+      ...characters.filter(({ text }) => pattern.test(text)).map(item => item.confidence),
+    );
+  const text = characters.map(character => character.text).join('');
+  return {
+    text: text.normalize('NFKC').trim(),
+    letterConfidence: getLowestConfidence(/[\p{L}〓]/u),
+    digitConfidence: getLowestConfidence(/\p{N}/u),
+  };
+}
+
+const getDigits = ({ text }) => text.replace(/\D/g, '');
+
+/** Takes Latin text and plain numbers from the stock head, which was trained on photographs. */
+function chooseReading(japaneseCharacters, stockCharacters) {
+  const japanese = joinCharacters(japaneseCharacters);
+  const stock = joinCharacters(stockCharacters);
+  const isJapanese =
+    !/^[ -~¥]+$/.test(stock.text) ||
+    japaneseCharacters.some(
+      ({ text, confidence }) => NEEDS_JAPANESE_HEAD.test(text) && confidence > 0.7,
+    );
+  const [chosen, other] = isJapanese ? [japanese, stock] : [stock, japanese];
+  if (getDigits(chosen) === '' || getDigits(chosen) === getDigits(other)) return chosen;
+  return { ...chosen, digitConfidence: Math.min(chosen.digitConfidence, DISPUTED_CONFIDENCE) };
+}
+
+/**
+ * Splits one line's readings into words at `gaps`, which are spans of a line image `imageWidth`
+ * wide. A word is a part of `line` with its `text` and the confidence of its weakest letter and
+ * its weakest digit, `letterConfidence` and `digitConfidence`.
+ */
+export function createWords(line, { japanese, stock }, gaps, imageWidth) {
+  const toPageX = x => line.left + (x * getWidth(line)) / imageWidth;
+  return [...gaps, null].flatMap((gapAfter, index) => {
+    const gapBefore = gaps[index - 1];
+    const isInWord = ({ frame }) => {
+      const x = (frame + 0.5) * FRAME_WIDTH;
+      return (!gapBefore || x >= getCenterX(gapBefore)) && (!gapAfter || x < getCenterX(gapAfter));
+    };
+    const reading = chooseReading(japanese.filter(isInWord), stock.filter(isInWord));
+    const left = toPageX(gapBefore?.right ?? 0);
+    const right = toPageX(gapAfter?.left ?? imageWidth);
+    return reading.text === '' ? [] : [{ ...line, left, right, ...reading }];
+  });
+}
