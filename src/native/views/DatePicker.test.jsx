@@ -6,11 +6,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { setPlatform } from '../../../test/native/setPlatform';
 import { DatePicker } from './DatePicker';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
 const onChange = jest.fn();
 
 function pressButton(name) {
