@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { nanoid } from '@reduxjs/toolkit';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { DialogSheet } from '../design-system';
 import { DialogContext } from '../hooks/useDialog';
 import { useLocale } from '../i18n';
@@ -10,6 +10,7 @@ export function DialogProvider({ children }) {
   const { t } = useLocale();
   const [queue, setQueue] = useState([]);
   const [dialog] = queue;
+  const isOpen = queue.length > 0;
 
   const dialogFunctions = useMemo(() => {
     function choose(options) {
@@ -32,10 +33,22 @@ export function DialogProvider({ children }) {
     dialog.resolve(value);
   }
 
+  const handleBackPress = useEffectEvent(() => {
+    closeDialog(null);
+    return true;
+  });
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isOpen]);
+
   return (
     <DialogContext value={dialogFunctions}>
-      {children}
-      {dialog && (
+      <View aria-hidden={isOpen} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      {isOpen && (
         <DialogSheet
           key={dialog.id}
           cancelLabel={t('action.cancel')}
@@ -46,3 +59,5 @@ export function DialogProvider({ children }) {
     </DialogContext>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -45,13 +45,10 @@ export class AppDriver {
     return this.page.getByRole('textbox', { name: label, exact: true });
   }
 
-  /** Taps a locator, or the first control with that name, in the open sheet if there is one. */
-  async tap(target) {
+  /** Taps a locator, or the first control with that name. */
+  tap(target) {
     const isName = typeof target === 'string' || target instanceof RegExp;
-    if (!isName) return this.click(target);
-    const isSheetOpen = (await this.page.getByRole('dialog').count()) > 0;
-    const controls = this.getControl(target);
-    return this.click(isSheetOpen ? controls.last() : controls.first());
+    return this.click(isName ? this.getControl(target).first() : target);
   }
 
   click(locator) {
