@@ -3,15 +3,15 @@
 import { fsrs, Rating } from 'ts-fsrs';
 import { countDaysBetween, shiftDate } from './calendar';
 
-export const SLOW_RESPONSE_MS = 2000;
+const SLOW_RESPONSE_MS = 2000;
 const RECENT_DAY_COUNT = 7;
 
-const DRAW_WEIGHTS = { base: 1, unpractised: 3, slow: 1.5, missed: 5, fullyFaded: 15 };
+const DRAW_WEIGHTS = { base: 1, unpractised: 3, slow: 2.5, missed: 5, fullyFaded: 15 };
 
 // Only a day's first round is a review, so FSRS's same-day steps do not apply.
 const scheduler = fsrs({ enable_short_term: false });
 
-export function rateRound({ recalled, responseMs }) {
+function rateRound({ recalled, responseMs }) {
   if (!recalled) return Rating.Again;
   return responseMs > SLOW_RESPONSE_MS ? Rating.Hard : Rating.Good;
 }

@@ -9,9 +9,16 @@ export async function pickRepliesToEnd(app) {
   while ((await choices.count()) > 0) await app.tap(choices.first());
 }
 
-/** Gives each round ten minutes, so that a slow capture cannot run the countdown out. */
-function extendRoundTimeout(page) {
-  return page.addInitScript(() => {
+export async function buildFirstFlow(app) {
+  await app.openFromLearn('skill.situation');
+  await app.tap(app.t('phase.1'));
+  await pickRepliesToEnd(app);
+  await app.tap(app.t('action.save'));
+}
+
+/** Gives each round ten minutes, so that a slow machine cannot run the countdown out. */
+export function suspendRoundTimeout(app) {
+  return app.page.addInitScript(() => {
     const { setTimeout: scheduleTimer } = window;
     window.setTimeout = (callback, delayMs, ...args) =>
       scheduleTimer(
@@ -59,7 +66,7 @@ export const practiceTours = [
   {
     name: 'situation',
     data: 'filled',
-    prepare: app => installFakeVoice(app.page, LONG_UTTERANCE_MS),
+    prepare: app => installFakeVoice(app.page, { durationMs: LONG_UTTERANCE_MS }),
     async run(app, capture) {
       const { t } = app;
       await app.tap(t('tab.Learn'));
@@ -90,7 +97,7 @@ export const practiceTours = [
   {
     name: 'comeback',
     data: 'filled',
-    prepare: app => extendRoundTimeout(app.page),
+    prepare: suspendRoundTimeout,
     async run(app, capture) {
       const { t } = app;
       await app.openFromLearn('skill.comeback');
