@@ -1,1 +1,8 @@
-export const remindersFeature = {};
+import { ROUTES } from '../../components/routes';
+import { ReminderEffects } from './components/ReminderEffects';
+import { RemindersScreen } from './screens/RemindersScreen';
+
+export const remindersFeature = {
+  screens: { [ROUTES.reminders]: RemindersScreen },
+  effects: [ReminderEffects],
+};

@@ -1,0 +1,7 @@
+import { useReminderNavigation, useReminderScheduling } from '../hooks';
+
+export function ReminderEffects() {
+  useReminderScheduling();
+  useReminderNavigation();
+  return null;
+}
