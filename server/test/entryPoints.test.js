@@ -18,9 +18,9 @@ function readFixture(fileName) {
 }
 
 async function assertFixtureIsRead(client, fileName) {
-  const expectedFields = JSON.parse(await readFixture('truth.json'))[fileName];
+  const fixtures = JSON.parse(await readFixture('truth.json'));
   const response = await client.scanImage(await readFixture(fileName));
-  assert.deepEqual(response.body, expectedFields);
+  assert.deepEqual(response.body, fixtures.find(fixture => fixture.file === fileName).expected);
 }
 
 async function startEntry(t, entryUrl, environment) {
