@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { spacing, Stack, Typography } from '../design-system';
+
+/** A section of a page of prose: a heading, its `paragraphs`, and then any `children`. */
+export function ArticleSection({ heading, paragraphs = [], children }) {
+  return (
+    <Stack style={styles.section}>
+      <Typography variant="heading" role="heading" aria-level={2}>
+        {heading}
+      </Typography>
+      {paragraphs.map(paragraph => (
+        <Typography key={paragraph} variant="reading" style={styles.paragraph}>
+          {paragraph}
+        </Typography>
+      ))}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.md },
+  paragraph: { lineHeight: spacing.xl + spacing.xs },
+});
