@@ -1,1 +1,6 @@
-export const stepsFeature = {};
+import { ROUTES } from '../../components/routes';
+import { OrderStepsScreen } from './screens/OrderStepsScreen';
+
+export const stepsFeature = {
+  screens: { [ROUTES.orderSteps]: OrderStepsScreen },
+};
