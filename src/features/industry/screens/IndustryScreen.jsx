@@ -1,0 +1,37 @@
+import { StackPage } from '../../../components/StackPage';
+import { getBook, getIndustry, listQuizItems } from '../../../content/industries';
+import { Meter, Row, Section, Stack, Typography } from '../../../design-system';
+import { useLocale } from '../../../i18n';
+import { BookCard } from '../components/BookCard';
+import { useAnswerCounts } from '../hooks';
+
+export function IndustryScreen({ route }) {
+  const { t, language } = useLocale('industry');
+  const industry = getIndustry(language, route.params.industryId);
+  const [primer, ...books] = industry.books.map(({ id }) => getBook(language, id));
+  const items = listQuizItems(industry);
+  const { understoodCount } = useAnswerCounts(items);
+  return (
+    <StackPage title={industry.name}>
+      <Stack>
+        <Typography variant="title">{industry.tagline}</Typography>
+        <Row>
+          <Stack fill>
+            <Meter ratio={understoodCount / items.length} />
+          </Stack>
+          <Typography variant="tag" color="accent" maxFontSizeMultiplier={1.5}>
+            {t('understoodCount', { understoodCount, total: items.length })}
+          </Typography>
+        </Row>
+      </Stack>
+      <Section title={t('section.primer')}>
+        <BookCard book={primer} />
+      </Section>
+      <Section title={t('section.books')}>
+        {books.map(book => (
+          <BookCard key={book.id} book={book} />
+        ))}
+      </Section>
+    </StackPage>
+  );
+}
