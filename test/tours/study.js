@@ -129,6 +129,7 @@ export const studyTours = [
   {
     name: 'first-product',
     data: 'empty',
+    prepare: app => installFakeVoice(app.page, { hasVoice: false }),
     async run(app, capture) {
       const { t } = app;
       const [{ name, summary }] = SAMPLE_PRODUCTS[app.language];
@@ -153,7 +154,7 @@ export const studyTours = [
   {
     name: 'products',
     data: 'filled',
-    prepare: app => installFakeVoice(app.page, UNENDING_UTTERANCE_MS),
+    prepare: app => installFakeVoice(app.page, { durationMs: UNENDING_UTTERANCE_MS }),
     async run(app, capture) {
       const { t } = app;
       const { summary } = SAMPLE_PRODUCTS[app.language][1];
