@@ -4,7 +4,8 @@ import { Row } from '../components/Row';
 import { Stack } from '../components/Stack';
 import { Typography } from '../components/Typography';
 import { useTheme } from '../theme';
-import { radius, spacing } from '../tokens/layout';
+import { radius, sizes, spacing } from '../tokens/layout';
+import { computeArcs, computePercentages } from './scale';
 
 const OUTER_RADIUS = 84;
 const INNER_RADIUS = 56;
@@ -16,41 +17,52 @@ const RING = {
   fill: 'none',
 };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
-/** The longest total that fits the hole in the larger text variant. */
-const MAX_LARGE_TOTAL_LENGTH = 10;
+const SLICE_GAP = spacing.xxs;
+/** Text variants, each with the longest total that it fits into the hole. */
+const TOTAL_VARIANTS = [
+  { variant: 'subheading', maxLength: 8 },
+  { variant: 'label', maxLength: 11 },
+  { variant: 'tag', maxLength: 13 },
+  { variant: 'axis', maxLength: Infinity },
+];
+
+const appendPercentSign = percentage => `${percentage}%`;
 
 /**
  * A ring of `slices` (`{ key, label, value, valueLabel }`) with a legend. When all values are 0 it
  * is an empty ring. `summary` is read by screen readers.
  */
-export function DonutChart({ slices, totalLabel, totalCaption, summary }) {
+export function DonutChart({
+  slices,
+  totalLabel,
+  totalCaption,
+  summary,
+  formatPercentage = appendPercentSign,
+}) {
   const { colors } = useTheme();
-  const sumValues = items => items.reduce((sum, slice) => sum + slice.value, 0);
-  const total = sumValues(slices) || 1;
+  const values = slices.map(slice => slice.value);
+  const percentages = computePercentages(values);
+  const arcs = computeArcs(values, CIRCUMFERENCE, SLICE_GAP);
+  const { variant } = TOTAL_VARIANTS.find(({ maxLength }) => totalLabel.length <= maxLength);
   return (
     <Stack gap="lg" accessible role="img" aria-label={summary}>
       <View style={styles.ring}>
         <Svg width={2 * OUTER_RADIUS} height={2 * OUTER_RADIUS} style={StyleSheet.absoluteFill}>
-          <Circle {...RING} stroke={colors.track} />
+          {arcs.length === 0 && <Circle {...RING} stroke={colors.track} />}
           <G transform={`rotate(-90 ${OUTER_RADIUS} ${OUTER_RADIUS})`}>
-            {slices.map(
-              (slice, index) =>
-                slice.value > 0 && (
-                  <Circle
-                    key={slice.key}
-                    {...RING}
-                    stroke={colors.series[index]}
-                    strokeDasharray={[(slice.value / total) * CIRCUMFERENCE, CIRCUMFERENCE]}
-                    strokeDashoffset={(-sumValues(slices.slice(0, index)) / total) * CIRCUMFERENCE}
-                  />
-                ),
-            )}
+            {arcs.map(({ index, offset, length }) => (
+              <Circle
+                key={index}
+                {...RING}
+                stroke={colors.series[index]}
+                // A dash as long as the circle would leave a seam where its ends meet.
+                strokeDasharray={arcs.length > 1 ? [length, CIRCUMFERENCE] : undefined}
+                strokeDashoffset={-offset}
+              />
+            ))}
           </G>
         </Svg>
-        <Typography
-          variant={totalLabel.length > MAX_LARGE_TOTAL_LENGTH ? 'tag' : 'subheading'}
-          maxFontSizeMultiplier={1}
-        >
+        <Typography variant={variant} maxFontSizeMultiplier={1}>
           {totalLabel}
         </Typography>
         <Typography variant="axis" color="muted">
@@ -59,12 +71,12 @@ export function DonutChart({ slices, totalLabel, totalCaption, summary }) {
       </View>
       <Stack gap="sm">
         {slices.map((slice, index) => (
-          <Row key={slice.key} gap="sm" wrap>
+          <Row key={slice.key} gap="sm" justify="flex-end" wrap>
             <View style={[styles.swatch, { backgroundColor: colors.series[index] }]} />
             <Typography style={styles.legendLabel}>{slice.label}</Typography>
             <Typography color="muted">{slice.valueLabel}</Typography>
             <Typography variant="label" align="right" style={styles.percent}>
-              {`${Math.round((slice.value / total) * 100)}%`}
+              {formatPercentage(percentages[index])}
             </Typography>
           </Row>
         ))}
@@ -83,5 +95,5 @@ const styles = StyleSheet.create({
   },
   swatch: { width: spacing.md, height: spacing.md, borderRadius: radius.round },
   legendLabel: { flexGrow: 1 },
-  percent: { minWidth: 40 },
+  percent: { minWidth: sizes.touchTarget },
 });
