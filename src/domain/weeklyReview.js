@@ -1,5 +1,6 @@
 import { getWeekStart, listDates, shiftDate } from './calendar';
 import { SKILL_IDS } from './catalog';
+import { sortBy, sumBy } from './collections';
 import { sumStudySeconds } from './dailyTotals';
 import { toMinutes } from './studyTime';
 
@@ -8,9 +9,17 @@ export function listReviewDates(reviewDate) {
   return listDates(shiftDate(reviewDate, -6), 7);
 }
 
+/**
+ * Returns whole minutes by skill id that add up to the total minutes of `dates`: the minutes lost
+ * to rounding down go to the skills with the largest remainders.
+ */
 export function sumMinutesBySkill(totalsByDate, dates) {
+  const getSeconds = skillId => sumStudySeconds(totalsByDate, dates, skillId);
+  const getRemainder = skillId => getSeconds(skillId) % 60;
+  const lostMinutes = toMinutes(sumBy(SKILL_IDS, getRemainder));
+  const roundedUpIds = sortBy(SKILL_IDS, getRemainder, 'desc').slice(0, lostMinutes);
   return Object.fromEntries(
-    SKILL_IDS.map(skillId => [skillId, toMinutes(sumStudySeconds(totalsByDate, dates, skillId))]),
+    SKILL_IDS.map(id => [id, toMinutes(getSeconds(id)) + (roundedUpIds.includes(id) ? 1 : 0)]),
   );
 }
 

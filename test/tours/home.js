@@ -1,4 +1,5 @@
 import { scrollPage } from '../support/scrollPage';
+import { waitForStillPage } from '../support/waitForStillPage';
 import { pickRepliesToEnd } from './practice';
 
 /** Makes the browser answer the notification permission request with `permission`. */
@@ -42,6 +43,8 @@ export const homeTours = [
       await scrollPage(app.page);
       await capture('home-goals');
       await app.tap(t('home:goals.closed'));
+      await waitForStillPage(app.page);
+      await scrollPage(app.page);
       await capture('closed-goals');
       await app.tap(t('home:goals.all'));
       await capture('active-goals');

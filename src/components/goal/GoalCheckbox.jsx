@@ -26,7 +26,7 @@ export function GoalCheckbox({ goal }) {
       style={styles.target}
     >
       <View style={[styles.mark, isDone && styles.checkedMark]}>
-        <Icon name="check" size={16} color={isDone ? 'card' : 'fieldBorder'} />
+        {isDone && <Icon name="check" size={16} color="card" />}
       </View>
     </Touchable>
   );

@@ -17,7 +17,6 @@ export function GoalPreviewList({ goals, limit, today }) {
         <Button
           kind="soft"
           size="compact"
-          testID="more-goals"
           label={t('seeMore', { count: goals.length - limit })}
           onPress={() => navigation.navigate(ROUTES.goals, { status: goals[limit].status })}
         />

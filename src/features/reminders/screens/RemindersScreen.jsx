@@ -1,7 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { StackPage } from '../../../components/StackPage';
-import { Button, MenuCard, Notice, spacing, ToggleItem, Typography } from '../../../design-system';
+import {
+  Button,
+  EmptyView,
+  MenuCard,
+  Notice,
+  spacing,
+  ToggleItem,
+  Typography,
+} from '../../../design-system';
 import { WEEKLY_REMINDER_TIME } from '../../../domain/reminders';
 import { useServices } from '../../../hooks/useServices';
 import { useSetting } from '../../../hooks/useSetting';
@@ -19,7 +27,7 @@ export function RemindersScreen() {
 
   return (
     <StackPage title={t('title')}>
-      {isBlocked && (
+      {isBlocked ? (
         <Notice tone="warning" message={t('permissionMissing')}>
           <Button
             kind="outline"
@@ -28,6 +36,12 @@ export function RemindersScreen() {
             onPress={() => system.openSettings()}
           />
         </Notice>
+      ) : (
+        <EmptyView
+          icon="clock"
+          title={t('introduction.title')}
+          message={t('introduction.message')}
+        />
       )}
       <MenuCard>
         <ToggleItem

@@ -1,7 +1,6 @@
 import { BarChart, Card, Stack, Typography } from '../../../design-system';
 import { SKILL_IDS } from '../../../domain/catalog';
-import { sumStudySeconds } from '../../../domain/dailyTotals';
-import { toMinutes } from '../../../domain/studyTime';
+import { sumBy } from '../../../domain/collections';
 import { sumMinutesBySkill } from '../../../domain/weeklyReview';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useLocale } from '../../../i18n';
@@ -19,11 +18,11 @@ export function DrillMinutesCard({ dates }) {
     seriesIndex,
   }));
   return (
-    <Card gap="lg" testID="drill-minutes">
+    <Card gap="lg">
       <Stack gap="xxs" accessible>
         <Typography color="muted">{t('studyTime')}</Typography>
         <Typography variant="display">
-          {t('common:minutes', { count: toMinutes(sumStudySeconds(totalsByDate, dates)) })}
+          {t('common:minutes', { count: sumBy(bars, bar => bar.value) })}
         </Typography>
       </Stack>
       <BarChart bars={bars} />
