@@ -7,6 +7,7 @@ import {
 } from './format';
 import { parseChunk } from './readSnapshot';
 import { stageChanges, stageTables } from './stageChanges';
+import { StorageError } from './StorageError';
 
 const CHUNKS_PER_BATCH = 50;
 
@@ -29,8 +30,14 @@ export function createDatabase(storage, initialLayout) {
     return keys.flatMap(key => parseChunk(key, values[key]));
   }
 
-  function readChunk(path) {
-    return layout.collectionChunks.get(path) ?? readChunks([path]);
+  /** Resolves to null for a damaged chunk, so that it does not block every later commit. */
+  async function readChunk(path) {
+    try {
+      return layout.collectionChunks.get(path) ?? (await readChunks([path]));
+    } catch (error) {
+      if (error instanceof StorageError) return null;
+      throw error;
+    }
   }
 
   // Keys without a manifest read as corruption, so the first write includes one.

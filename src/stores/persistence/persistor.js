@@ -1,11 +1,17 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { toMonth } from '../../domain/calendar';
 import { indexById } from '../../domain/collections';
+import { settingsChanged } from '../settings';
 import { writeFailed, writeRecovered, selectHasWriteFailed } from '../storageStatus';
 import { logChanged, stateReplaced } from './actions';
 import { diffState } from './diffState';
 import { COLLECTION_NAMES } from './format';
 
 export const RETRY_DELAY_MS = 5000;
+
+const NO_DATA = { documents: {}, tables: {} };
+
+const isOnboardingAction = isAnyOf(settingsChanged, stateReplaced);
 
 /**
  * Keeps `database` in step with a Redux store. Actions dispatched in the same tick are written in
@@ -18,6 +24,7 @@ export function createPersistor(database) {
   let queue = Promise.resolve();
   let queuedFlush = null;
   let retryTimer = null;
+  let isErased = false;
 
   function enqueue(task) {
     const result = queue.then(task);
@@ -51,6 +58,10 @@ export function createPersistor(database) {
   }
 
   const middleware = () => next => action => {
+    // Screens dispatch as they close after an erasure: a drill logs its time, for example.
+    if (isErased && !isOnboardingAction(action)) return action;
+    isErased = false;
+
     const result = next(action);
     if (logChanged.match(action)) {
       const { table, removed, added } = action.payload;
@@ -73,19 +84,32 @@ export function createPersistor(database) {
     });
   }
 
+  function replaceState({ documents, tables }) {
+    const collections = COLLECTION_NAMES.map(name => [name, indexById(tables[name] ?? [])]);
+    unsavedLogChanges = [];
+    store.dispatch(stateReplaced({ ...documents, ...Object.fromEntries(collections) }));
+    savedState = store.getState();
+  }
+
   /**
    * Atomically replaces storage and the Redux state with `{ documents, tables }`, dropping unsaved
-   * changes. Rejects, with nothing changed, if a write fails.
+   * changes. Rejects, with nothing changed, if a write fails. Either way, the generation that is
+   * not in use is removed, so that a failure on a full disk gives the space back.
    */
-  async function replaceAll({ documents, tables }, onProgress) {
-    await enqueue(async () => {
-      await database.replaceAll({ documents, tables }, onProgress);
-      const collections = COLLECTION_NAMES.map(name => [name, indexById(tables[name] ?? [])]);
-      unsavedLogChanges = [];
-      store.dispatch(stateReplaced({ ...documents, ...Object.fromEntries(collections) }));
-      savedState = store.getState();
-    });
-    await removeStaleKeys();
+  function replaceAll(data, onProgress) {
+    return enqueue(async () => {
+      await database.replaceAll(data, onProgress);
+      replaceState(data);
+    }).finally(removeStaleKeys);
+  }
+
+  /** Replaces all data with none, and ignores actions until onboarding or a restore. */
+  function eraseAll() {
+    return enqueue(async () => {
+      await database.replaceAll(NO_DATA);
+      replaceState(NO_DATA);
+      isErased = true;
+    }).finally(removeStaleKeys);
   }
 
   /** Returns the months in which a log has or had records, in ascending order. */
@@ -115,6 +139,7 @@ export function createPersistor(database) {
     flush,
     removeStaleKeys,
     replaceAll,
+    eraseAll,
     listLogMonths,
     readLogMonth,
   };

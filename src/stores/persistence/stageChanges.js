@@ -5,7 +5,8 @@ import { getChunkSize, getPartitionPath } from './format';
  *
  * @param changes `{ table, type: 'insert' | 'update' | 'remove', record }`, in order
  * @param storedCounts Map from partition path to its stored chunk count
- * @param readStoredChunk async function from chunk path to its stored records
+ * @param readStoredChunk async function from chunk path to its stored records, or to null for a
+ *   damaged chunk, which is never rewritten
  * @returns Maps of the changed `chunks` by path and the changed `chunkCounts` by partition path
  */
 export async function stageChanges(changes, storedCounts, readStoredChunk) {
@@ -31,7 +32,7 @@ export async function stageChanges(changes, storedCounts, readStoredChunk) {
     for (let index = getChunkCount(partitionPath) - 1; index >= 0; index -= 1) {
       const path = `${partitionPath}/${index}`;
       const chunk = await readChunk(path);
-      if (chunk.some(record => record.id === id)) {
+      if (chunk?.some(record => record.id === id)) {
         chunks.set(
           path,
           chunk.flatMap(record => (record.id === id ? replacements : record)),
