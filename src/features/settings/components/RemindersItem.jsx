@@ -15,7 +15,7 @@ export function RemindersItem() {
     isWeeklyOn && t('reminders.weekly'),
   ]
     .filter(Boolean)
-    .join(t('reminders.separator'));
+    .join(t('separator'));
   return (
     <MenuItem
       icon="reminder"

@@ -1,12 +1,9 @@
 import { Icon, Row, SegmentedControl, Stack, Typography } from '../../../design-system';
 import { useSetting } from '../../../hooks/useSetting';
-import { useLocale } from '../../../i18n';
 
-/** Chooses one of `values` for the setting `name`, which also names its icon and its text. */
-export function SettingSegments({ name, values }) {
-  const { t } = useLocale('settings');
+/** Chooses one of `values` for the setting `name`, which also names its icon. */
+export function SettingSegments({ name, label, values, getValueLabel }) {
   const [selectedValue, setValue] = useSetting(name);
-  const label = t(`${name}.label`);
   return (
     <Stack gap="sm">
       <Row gap="sm">
@@ -15,7 +12,7 @@ export function SettingSegments({ name, values }) {
       </Row>
       <SegmentedControl
         label={label}
-        options={values.map(value => ({ value, label: t(`${name}.${value}`) }))}
+        options={values.map(value => ({ value, label: getValueLabel(value) }))}
         value={selectedValue}
         onChange={setValue}
       />

@@ -2,7 +2,21 @@ import { StackPage } from '../../../components/StackPage';
 import { Section } from '../../../design-system';
 import { useLocale } from '../../../i18n';
 import { PageIntroduction } from '../components/PageIntroduction';
-import { PrivacyTopicCard } from '../components/PrivacyTopicCard';
+import { TopicCard } from '../components/TopicCard';
+
+const OUTGOING_TOPICS = [
+  { name: 'scan', icon: 'scan' },
+  { name: 'verification', icon: 'verified' },
+  { name: 'export', icon: 'export' },
+];
+const OTHER_TOPICS = [
+  { name: 'speech', icon: 'speaker' },
+  { name: 'deletion', icon: 'delete' },
+];
+
+const renderTopic = ({ name, icon }) => (
+  <TopicCard key={name} textKey={`privacy.${name}`} icon={icon} />
+);
 
 export function PrivacyScreen() {
   const { t } = useLocale('settings');
@@ -13,15 +27,8 @@ export function PrivacyScreen() {
         title={t('privacy.heading')}
         message={t('privacy.message')}
       />
-      <Section title={t('privacy.exceptions')}>
-        <PrivacyTopicCard topic="scan" icon="scan" />
-        <PrivacyTopicCard topic="verification" icon="verified" />
-        <PrivacyTopicCard topic="export" icon="export" />
-      </Section>
-      <Section title={t('privacy.also')}>
-        <PrivacyTopicCard topic="speech" icon="speaker" />
-        <PrivacyTopicCard topic="deletion" icon="delete" />
-      </Section>
+      <Section title={t('privacy.exceptions')}>{OUTGOING_TOPICS.map(renderTopic)}</Section>
+      <Section title={t('privacy.also')}>{OTHER_TOPICS.map(renderTopic)}</Section>
     </StackPage>
   );
 }
