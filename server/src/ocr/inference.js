@@ -11,8 +11,8 @@ export function createSession(model, options = {}) {
     // Every input has a new shape, so cached memory patterns would accumulate and never be reused.
     enableMemPattern: false,
     logSeverityLevel: 3,
-    // Idle threads stop spinning after each run, which leaves the cores to the next session.
-    extra: { session: { force_spinning_stop: '1', set_denormal_as_zero: '1' } },
+    // Spinning threads would take the cores from other workers and from the HTTP process.
+    extra: { session: { intra_op: { allow_spinning: '0' }, set_denormal_as_zero: '1' } },
     ...options,
   });
 }

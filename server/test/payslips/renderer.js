@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
+import { findChromium } from '../../../test/support/findChromium.js';
 
 const FONT_DIRECTORY = new URL('../../../assets/fonts/', import.meta.url);
 const FONT_FILES = { 'M PLUS': 'MPLUS1p-Regular.ttf', Jakarta: 'PlusJakartaSans-Regular.ttf' };
@@ -13,12 +13,6 @@ const PAGE_STYLE = `
   table { width: 100%; border-collapse: collapse; margin-bottom: 12px } .grid { table-layout: fixed }
   td, th { padding: 4px 6px } th { font-weight: normal } .figure { text-align: right }
   .columns { display: flex; gap: 14px } .columns > div { flex: 1 }`;
-
-function findChromium() {
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
-  );
-}
 
 async function createFontStyle() {
   const rules = Object.entries(FONT_FILES).map(async ([family, file]) => {

@@ -1,7 +1,9 @@
 import { getBoundingBox, getHeight, getOverlapX, getWidth, isSameRow } from '../boxes.js';
 import { findVerticalRules } from './rules.js';
 
-const MAX_LINE_COUNT = 600;
+const MAX_REGION_COUNT = 800;
+// In line heights. A dense payslip has about half as much text; a page of prose has far more.
+const MAX_TOTAL_LENGTH = 1600;
 
 function toLineBox({ left, top, right, bottom, y, length, thickness, angle, margin }) {
   // The fitted thickness ignores a bump on a long line, but means nothing for a single glyph.
@@ -43,12 +45,24 @@ function splitIntoCells(page, box) {
   });
 }
 
+/** Drops the longest lines of a page with too much text, which bounds the time to read it. */
+function limitTotalLength(lines) {
+  const getLength = line => getWidth(line) / getHeight(line);
+  let totalLength = 0;
+  return lines
+    .toSorted((a, b) => getLength(a) - getLength(b))
+    .filter(line => {
+      totalLength += getLength(line);
+      return totalLength <= MAX_TOTAL_LENGTH;
+    });
+}
+
 /**
  * Finds the lines of text on a rectified page. Each is a box with `cellLeft` and `cellRight`, the
  * nearest vertical rule on either side, which is infinite where there is none.
  */
 export async function findTextLines(detector, page) {
   const regions = await detector.detectRegions(page);
-  const boxes = mergeTouchingBoxes(regions.slice(0, MAX_LINE_COUNT).map(toLineBox));
-  return boxes.flatMap(box => splitIntoCells(page, box));
+  const boxes = mergeTouchingBoxes(regions.slice(0, MAX_REGION_COUNT).map(toLineBox));
+  return limitTotalLength(boxes.flatMap(box => splitIntoCells(page, box)));
 }

@@ -3,7 +3,7 @@
 import sharp from 'sharp';
 import { RecognizerError } from '../RecognizerError.js';
 
-const MAX_DECODED_SIDE = 3200;
+const MAX_DECODED_AREA = 7_000_000;
 
 // libvips would otherwise keep recent images in memory.
 sharp.cache(false);
@@ -19,10 +19,11 @@ async function toGreyImage(pipeline) {
 /** Decodes an image file, applying its EXIF orientation and a white background. */
 export async function decodeImage(imageBuffer) {
   try {
+    const pipeline = sharp(imageBuffer, { failOn: 'error', autoOrient: true });
+    const { width, height } = (await pipeline.metadata()).autoOrient;
+    const scale = Math.min(1, Math.sqrt(MAX_DECODED_AREA / (width * height)));
     return await toGreyImage(
-      sharp(imageBuffer, { failOn: 'error', autoOrient: true })
-        .flatten({ background: 'white' })
-        .resize(MAX_DECODED_SIDE, MAX_DECODED_SIDE, { fit: 'inside', withoutEnlargement: true }),
+      pipeline.flatten({ background: 'white' }).resize(Math.ceil(width * scale)),
     );
   } catch {
     throw new RecognizerError('undecodable_image', 'imageBuffer could not be decoded');

@@ -6,7 +6,7 @@ const QUANTITY_UNIT = String.raw`(?: ?(?:%|時間(?!外)|[日回件人名分](?!
 /** Matches a number with its sign, currency and unit, but not the digits of a code like 1257L. */
 export const NUMBER_PATTERN = new RegExp(
   String.raw`\(?(?:${MINUS} ?)?(?:${CURRENCY} ?${MINUS}?|(?<![A-Za-z\d])|(?<!\d)(?=\d+[.,]\d\d))` +
-    String.raw`\d+(?:[.,:]+\d+)*(?:${QUANTITY_UNIT}|(?![A-Za-z\d]|[.,:]\d| ?\([a-zA-Z]\)) ?円?(?:-(?!\d))?\)?)`,
+    String.raw`\d+(?:[.,:]+\d+)*(?:${QUANTITY_UNIT}|(?:(?<=[.,]\d{2,3})|(?![A-Za-z]))(?![.,:]?\d| ?\([a-zA-Z]\)) ?円?(?:-(?!\d))?\)?)`,
   'gu',
 );
 

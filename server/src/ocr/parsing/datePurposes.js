@@ -1,3 +1,4 @@
+import { isSameRow } from '../boxes.js';
 import { findDates } from './dates.js';
 import { hasPayslipTitle } from './documentKind.js';
 import { classifyLabel } from './labels.js';
@@ -5,6 +6,7 @@ import { findNearestAbove, getGapY, listLeftOf } from './layout.js';
 import { createKeywordMatcher, vocabulary } from './vocabulary.js';
 
 const RANGE_SEPARATOR = /^\s*(?:\(.\))?\s*(?:[-–—~〜ー一]+|to|through|thru|から|至)?\s*$/i;
+const SENTENCE = /ます|ました|ください|。|\p{Ll}[\p{L} ,']{30}/u;
 const ITEM_ROLES = ['incentive', 'allowance', 'payReduction', 'statutoryDeduction', 'cumulative'];
 
 // The order of the purposes in the vocabulary is their precedence.
@@ -24,42 +26,36 @@ function findNeighborPurpose(segment, segments) {
   const [left] = listLeftOf(segment, segments);
   const above = findNearestAbove(segment, segments);
   const purposes = [left, above && getGapY(above, segment) < 2 ? above : undefined]
-    .filter(neighbor => neighbor && findDates(neighbor.text).length === 0)
+    .filter(neighbor => neighbor && !/\d\d/.test(neighbor.text))
     .map(neighbor => findPurpose(neighbor.text))
     .filter(Boolean);
   return purposes.find(purpose => purpose !== 'title') ?? purposes[0];
 }
 
 function describeSegmentDates(segment, segments) {
-  const dates = findDates(segment.text);
-  const described = [];
-  dates.forEach((date, index) => {
-    const previous = described.at(-1);
-    const before = segment.text.slice(previous?.end ?? 0, date.start);
+  return findDates(segment.text).map((date, index, dates) => {
+    const before = segment.text.slice(dates[index - 1]?.end ?? 0, date.start);
     const after = segment.text.slice(date.end, dates[index + 1]?.start);
-    const isItemNote = ITEM_ROLES.includes(
-      classifyLabel({ text: before + after, letterConfidence: 1 }),
-    );
+    const context = { text: before + after, letterConfidence: 1 };
+    const isNote = SENTENCE.test(context.text) || ITEM_ROLES.includes(classifyLabel(context));
     const purpose =
       findPurpose(before) ??
       (index === dates.length - 1 ? findPurpose(after) : undefined) ??
-      (isItemNote ? 'ignored' : findNeighborPurpose(segment, segments));
-    const current = { ...date, segment, purpose };
-
-    if (
-      previous &&
-      RANGE_SEPARATOR.test(before) &&
-      (before.trim() || previous.purpose === 'period')
-    ) {
-      current.purpose = previous.purpose === 'ignored' ? 'ignored' : 'periodEnd';
-      current.rangeStart = previous;
-      previous.purpose = 'periodStart';
-    } else if (date.isDayRange) {
-      current.purpose = 'periodEnd';
-    }
-    described.push(current);
+      (isNote ? 'ignored' : undefined) ??
+      (date.hasTitleSuffix ? undefined : findNeighborPurpose(segment, segments));
+    return { ...date, segment, before, after, purpose: date.isDayRange ? 'periodEnd' : purpose };
   });
-  return described;
+}
+
+function formsRange(start, end) {
+  if (!RANGE_SEPARATOR.test(start.after) || !RANGE_SEPARATOR.test(end.before)) return false;
+  if (start.segment === end.segment && end.before.trim() !== '') return true;
+  // A dash that stands alone is often not detected.
+  return (
+    isSameRow(start.segment, end.segment) &&
+    start.purpose === 'period' &&
+    [undefined, 'period'].includes(end.purpose)
+  );
 }
 
 /**
@@ -67,5 +63,13 @@ function describeSegmentDates(segment, segments) {
  * vocabulary's `dates`, or undefined. The end of a range also has its `rangeStart`.
  */
 export function describeDates(segments) {
-  return segments.flatMap(segment => describeSegmentDates(segment, segments));
+  const dates = segments.flatMap(segment => describeSegmentDates(segment, segments));
+  dates.slice(1).forEach((end, index) => {
+    const start = dates[index];
+    if (!formsRange(start, end)) return;
+    const isIgnored = start.purpose === 'ignored';
+    Object.assign(end, { purpose: isIgnored ? 'ignored' : 'periodEnd', rangeStart: start });
+    start.purpose = isIgnored ? 'ignored' : 'periodStart';
+  });
+  return dates;
 }

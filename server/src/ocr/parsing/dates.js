@@ -1,10 +1,10 @@
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const ERA_OFFSETS = { 令和: 2018, R: 2018, 平成: 1988, H: 1988 };
+const ERA_OFFSETS = { 令和: 2018, R: 2018, 平成: 1988 };
 
 const MONTH_NAME = String.raw`(?<name>jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t(?:ember)?)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\.?`;
 const YEAR = String.raw`(?<year>(?:19|20)\d\d)`;
 const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th)?`;
-const ERA = String.raw`(?<era>令 ?和|平 ?成|(?<![a-z])[RH])`;
+const ERA = String.raw`(?<era>令 ?和|平 ?成|(?<![A-Za-z])R)`;
 const KANJI_MONTH_DAY = String.raw`(?<month>\d(?: ?\d)?) ?月(?: ?(?<day>\d(?: ?\d)?|末) ?日| ?(?<suffix>[分度]))?`;
 const START = String.raw`(?<!\d[.,]?)`;
 const END = String.raw`(?![.,]?\d)`;
@@ -16,7 +16,7 @@ const DATE_PATTERNS = [
   String.raw`${START}${YEAR} ?(?<separator>[./-]) ?(?<month>\d\d?) ?\k<separator> ?(?<day>\d\d?)`,
   String.raw`${START}(?<first>\d\d?)(?<separator>[./-])(?<second>\d\d?)\k<separator>(?<year>(?:19|20)?\d\d)(?!\d)`,
   String.raw`${START}${YEAR} ?[./-] ?(?<month>\d\d?)${END}(?: ?月? ?(?<suffix>[分度]))?`,
-  String.raw`${START}(?<month>\d\d?) ?[/-] ?${YEAR}${END}`,
+  String.raw`${START}(?<month>\d\d?) ?[/-] ?${YEAR}${END}(?!-\d)`,
   String.raw`${START}${DAY}(?: of)?[ /-]?${MONTH_NAME},?[ /-]?${YEAR}${END}`,
   String.raw`${START}${DAY}(?<separator>[ /-])${MONTH_NAME}\k<separator>(?<year>\d\d)${END}`,
   String.raw`${MONTH_NAME}[,/ -]{0,3}${YEAR}${END}`,
@@ -26,7 +26,7 @@ const DATE_PATTERNS = [
   String.raw`(?<![a-z])${MONTH_NAME} ?${DAY}${END}`,
   String.raw`(?<!\d)${KANJI_MONTH_DAY}`,
   String.raw`${START}(?<first>\d\d?)/(?<second>\d\d?)${END}`,
-].map(source => new RegExp(source, 'giu'));
+].map(source => new RegExp(source, source.includes(MONTH_NAME) ? 'giu' : 'gu'));
 
 const parseDigits = text => Number(text.replaceAll(' ', ''));
 
@@ -34,7 +34,7 @@ function parseYear({ era, year }, text) {
   if (year === undefined) return null;
   const number = year === '元' ? 1 : parseDigits(year);
   if (number > 1000) return number;
-  if (era) return ERA_OFFSETS[era.replace(' ', '').toUpperCase()] + number;
+  if (era) return ERA_OFFSETS[era.replace(' ', '')] + number;
   const isEraImplied = text.includes('年') && number < 20;
   return (isEraImplied ? ERA_OFFSETS.令和 : 2000) + number;
 }

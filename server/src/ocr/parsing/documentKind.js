@@ -14,7 +14,7 @@ export function isPayslip(segments, entries) {
   const roleCount = PAYSLIP_ROLES.filter(hasRole).length;
   const hasTitle = segments.some(({ text }) => hasPayslipTitle(text));
   if (segments.some(({ text }) => namesOtherDocument(text))) {
-    return hasTitle ? roleCount >= 3 : roleCount === PAYSLIP_ROLES.length;
+    return roleCount >= (hasTitle ? 3 : 5);
   }
   return roleCount >= (hasTitle ? 1 : 3);
 }

@@ -95,7 +95,7 @@ function findColumnHeader(number, phrases, numbers) {
 }
 
 /**
- * Pairs each amount with its label. An entry has the amount's `value`, `isNegative` and
+ * Pairs each amount with its label. An entry has the amount's `value`, `isNegative`, `box` and
  * `digitConfidence`; its `label` and that label's `role`; `isQuantity` for a column of hours or rates;
  * and `isUnderCumulativeHeading`. Amounts in a year-to-date row or column are left out.
  */
@@ -106,10 +106,12 @@ export function findEntries({ phrases, numbers }) {
     [...labels].filter(([number, label]) => !isAbove(label, number)).map(([, label]) => label),
   );
   const cumulativeHeadings = phrases.filter(isCumulativeHeading);
-  const sectionHeadings = [
-    ...cumulativeHeadings,
-    ...phrases.filter(phrase => SECTION_ROLES.includes(phrase.role)),
-  ];
+  const sectionHeadings = phrases.filter(phrase =>
+    cumulativeHeadings.includes(phrase)
+      ? !phrase.precedesNumber
+      : SECTION_ROLES.includes(phrase.role),
+  );
+  const tokensBeforeNumbers = new Set(numbers.map(number => listLeftOf(number, tokens)[0]));
 
   function findLabel(number, rowPhrase, header) {
     const assigned = labels.get(number);
@@ -123,12 +125,8 @@ export function findEntries({ phrases, numbers }) {
     const header = findColumnHeader(number, phrases, numbers);
     const label = findLabel(number, rowPhrase, header);
     const columnRole = labelsBeside.has(header) ? undefined : header?.role;
-    const isFirstInRow = labels.get(number) === rowPhrase;
-    const isOnlyNumberInRow =
-      isFirstInRow &&
-      !numbers.some(
-        other => !labelsBeside.has(labels.get(other)) && listLeftOf(other, tokens)[0] === number,
-      );
+    // A total often stands alone in its row, under whichever column happens to be last.
+    const isOnlyNumberInRow = labels.get(number) === rowPhrase && !tokensBeforeNumbers.has(number);
     const isCumulative =
       label?.role === 'cumulative' ||
       cumulativeHeadings.includes(rowPhrase) ||
@@ -137,12 +135,14 @@ export function findEntries({ phrases, numbers }) {
 
     const span = getBoundingBox([number, label ?? number]);
     const isUnderCumulativeHeading =
+      (columnRole === 'cumulative' && sectionHeadings.includes(header)) ||
       cumulativeHeadings.includes(findNearestAbove(span, sectionHeadings)) ||
       cumulativeHeadings.some(
         heading => heading.right < span.left && getOverlapY(heading, span) > 0,
       );
     return {
       ...number.amount,
+      box: number,
       digitConfidence: number.digitConfidence,
       label,
       role: label?.role ?? 'unreadable',

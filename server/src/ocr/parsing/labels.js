@@ -60,3 +60,9 @@ export function classifyLabel(phrase) {
   const fallbackRole = normalizeLabel(text).length > 1 ? 'unknown' : 'unreadable';
   return literalRole ?? findSimilarRole(bareText, isPlausibleTerm) ?? fallbackRole;
 }
+
+/** Whether a classified phrase was read well enough that a second reading would not change its role. */
+export function isRoleCertain(phrase) {
+  const couldLackCharacter = !findTermRole(phrase.text) && normalizeLabel(phrase.text).length < 4;
+  return hasReliableLetters(phrase) && phrase.role !== 'unknown' && !couldLackCharacter;
+}

@@ -1,3 +1,8 @@
+export const EARNING_ROLES = ['base', 'incentive', 'allowance'];
+
+const DEDUCTION_ROLES = ['statutoryDeduction', 'otherDeduction'];
+// A refund's minus sign is easily missed, or is not printed at all.
+const REVERSIBLE_ROLES = [...DEDUCTION_ROLES, 'payReduction', 'unknown'];
 const MAX_COST = 3;
 const MAX_SUM_COUNT = 4000;
 const MAX_EXPLANATION_COUNT = 4;
@@ -6,7 +11,7 @@ const COSTS = {
   omitExpected: 1,
   includeOptional: 0.75,
   flipSign: 1.25,
-  useOtherColumn: 0.25,
+  useCumulative: 0.25,
   useQuantity: 1,
 };
 
@@ -25,12 +30,15 @@ function listChoices(group, { expectedRoles, getSign }) {
   const hasExpectedRole = expectedRoles.includes(group[0].role);
   const isExpected = hasExpectedRole && amounts.length > 0;
   const choices = group.flatMap(entry => {
-    const columnCost = entry.isQuantity ? COSTS.useQuantity : COSTS.useOtherColumn;
+    const columnCost = entry.isQuantity ? COSTS.useQuantity : COSTS.useCumulative;
     const cost =
-      (hasExpectedRole ? 0 : COSTS.includeOptional) + (entry === amounts.at(-1) ? 0 : columnCost);
+      (hasExpectedRole ? 0 : COSTS.includeOptional) + (amounts.includes(entry) ? 0 : columnCost);
     const term = getSign(entry) * entry.value;
     const flipped = { lines: [{ ...entry, term: -term }], cost: cost + COSTS.flipSign };
-    return [{ lines: [{ ...entry, term }], cost }, ...(entry.role === 'base' ? [] : [flipped])];
+    return [
+      { lines: [{ ...entry, term }], cost },
+      ...(REVERSIBLE_ROLES.includes(entry.role) ? [flipped] : []),
+    ];
   });
   return [...choices, { lines: [], cost: isExpected ? COSTS.omitExpected : 0 }];
 }
@@ -64,11 +72,12 @@ function* traceLines({ steps }) {
  *
  * Returns `plainTotal`, the sum of the expected lines, and `explainTotal(total)`, which gives the
  * `cost` of the departures from it and the cheapest `explanations` (lists of entries, each with
- * its signed `term`), or null when no plausible set of lines adds up to `total`.
+ * its signed `term`), or null when no plausible set of lines adds up to `total`. A sum that
+ * `isStrained` could be a coincidence between a misread digit and a round amount.
  */
 function createLineSums(entries, section) {
   const roles = [...section.expectedRoles, ...section.optionalRoles];
-  const sums = groupByLabel(entries.filter(entry => roles.includes(entry.role)))
+  const sums = groupByLabel(entries.filter(entry => roles.includes(entry.role) && entry.value > 0))
     .map(group => listChoices(group, section))
     .reduce(extendSums, new Map([[0, { cost: 0, steps: [] }]]));
 
@@ -78,7 +87,8 @@ function createLineSums(entries, section) {
     for (const lines of traceLines(sums.get(total))) {
       if (explanations.push(lines) === MAX_EXPLANATION_COUNT) break;
     }
-    return { cost: sums.get(total).cost, explanations };
+    const { cost } = sums.get(total);
+    return { cost, isStrained: cost >= COSTS.omitExpected, explanations };
   }
 
   const [plainTotal] = [...sums].find(([, { cost }]) => cost === 0);
@@ -87,20 +97,34 @@ function createLineSums(entries, section) {
 
 export function createEarningSums(entries) {
   return createLineSums(entries, {
-    expectedRoles: ['base', 'incentive', 'allowance'],
+    expectedRoles: EARNING_ROLES,
     optionalRoles: ['payReduction', 'unknown', 'unreadable', 'information'],
     getSign: entry => (entry.isNegative || entry.role === 'payReduction' ? -1 : 1),
   });
 }
 
 export function createDeductionSums(entries) {
-  const expectedRoles = ['statutoryDeduction', 'otherDeduction'];
-  const lines = entries.filter(entry => expectedRoles.includes(entry.role) && entry.value > 0);
+  const lines = entries.filter(entry => DEDUCTION_ROLES.includes(entry.role) && entry.value > 0);
   // Some slips print every deduction with a minus sign; a refund then has none.
   const arePrintedNegative = lines.filter(entry => entry.isNegative).length > lines.length / 2;
-  return createLineSums(entries, {
-    expectedRoles,
+  const lineSums = createLineSums(entries, {
+    expectedRoles: DEDUCTION_ROLES,
     optionalRoles: ['deductionSubtotal', 'payReduction', 'unknown', 'unreadable'],
     getSign: entry => (entry.isNegative === arePrintedNegative ? 1 : -1),
   });
+  // American stubs total taxes apart from what they call deductions.
+  const subtotalSums = createLineSums(entries, {
+    expectedRoles: [],
+    optionalRoles: ['deductionSubtotal', 'deductions', 'deductionsHeading', 'total'],
+    getSign: () => 1,
+  });
+
+  function explainTotal(total) {
+    const bySubtotals = subtotalSums.explainTotal(total);
+    return (
+      lineSums.explainTotal(total) ?? (bySubtotals?.explanations[0].length > 1 ? bySubtotals : null)
+    );
+  }
+
+  return { plainTotal: lineSums.plainTotal, explainTotal };
 }

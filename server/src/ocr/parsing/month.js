@@ -2,16 +2,19 @@ import { getHeight } from '../boxes.js';
 import { getSoleValue, minBy } from '../statistics.js';
 import { hasReliableDigits } from './confidence.js';
 import { describeDates } from './datePurposes.js';
+import { findDates } from './dates.js';
 import { createKeywordMatcher, isJapanese, vocabulary } from './vocabulary.js';
 
 const MAX_PERIOD_DAYS = 35;
-const MAX_MONTHS_FROM_PAY_DATE = 2;
+const MAX_MONTHS_APART = 2;
 const UNREAD_MONTH = { value: null, isConfirmed: false };
 
 const hasDayFirstHint = createKeywordMatcher(vocabulary.dateOrders.dayFirst);
 const hasMonthFirstHint = createKeywordMatcher(vocabulary.dateOrders.monthFirst);
 
 const getMonthIndex = ({ year, month }) => 12 * year + month - 1;
+
+const areNearInTime = (a, b) => Math.abs(a.monthIndex - b.monthIndex) <= MAX_MONTHS_APART;
 
 function formatMonth(monthIndex) {
   return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
@@ -62,15 +65,19 @@ function resolveDates(dates, order) {
 
 /** Groups dates by their claim to be the slip's month, strongest first. */
 function rankDates(dates) {
-  const months = dates.filter(date => !date.hasDay && date.purpose !== 'periodStart');
+  const months = dates.filter(
+    date => !date.hasDay && date.purpose !== 'periodStart' && !date.rangeStart,
+  );
   const days = dates.filter(date => date.hasDay);
   const isMarked = date => date.hasTitleSuffix || ['title', 'period'].includes(date.purpose);
+  const unmarked = months.filter(date => date.hasYear && !date.couldBeAmount);
   return {
     titles: [
       months.filter(date => date.purpose === 'title'),
       months.filter(date => isMarked(date) && date.hasYear),
-      months.filter(date => date.hasYear && !date.couldBeAmount),
+      unmarked.filter(date => date.purpose === undefined),
       months.filter(isMarked),
+      unmarked,
     ],
     fallbacks: [
       days.filter(date => date.purpose === 'periodEnd'),
@@ -83,9 +90,14 @@ function rankDates(dates) {
 
 /** Whether the slip shows a stronger source of its month than `source` that could not be read. */
 function hasUnreadSource(source, dates, segments) {
-  const hasUnreadTitle = segments.some(({ text }) => /(?<![当今前先翌])月 ?[分度]/.test(text));
+  const hasUnreadTitle = segments.some(
+    ({ text }) =>
+      /(?<![当今前先翌])月 ?[分度]/.test(text) &&
+      !findDates(text).some(date => date.hasTitleSuffix),
+  );
   const hasUnreadPeriodEnd =
-    source.purpose !== 'periodEnd' && dates.some(date => date.purpose === 'periodStart');
+    source.purpose !== 'periodEnd' &&
+    dates.some(date => date.purpose === 'periodStart' && areNearInTime(date, source));
   const isPartialPeriod =
     source.purpose === 'period' && /\d/.test(source.segment.text.slice(source.end));
   return hasUnreadTitle || hasUnreadPeriodEnd || isPartialPeriod;
@@ -114,8 +126,8 @@ export function findMonth(segments) {
   if (sources[0].hasDay && hasUnreadSource(sources[0], dates, segments)) return UNREAD_MONTH;
 
   const payDates = dates.filter(date => date.purpose === 'payDate' && date.monthIndex !== null);
-  const isNearPayDate = date => Math.abs(date.monthIndex - monthIndex) <= MAX_MONTHS_FROM_PAY_DATE;
-  if (payDates.length > 0 && !payDates.some(isNearPayDate)) return UNREAD_MONTH;
+  if (payDates.length > 0 && !payDates.some(date => areNearInTime(date, sources[0])))
+    return UNREAD_MONTH;
   return {
     value: formatMonth(monthIndex),
     isConfirmed: sources.some(date => hasReliableDigits(date.segment)),

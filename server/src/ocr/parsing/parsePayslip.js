@@ -25,14 +25,18 @@ export function parsePayslip(words) {
 
   const earningSums = createEarningSums(entries);
   const totals = findTotals(entries, earningSums, createDeductionSums(entries));
-  const { base, incentive, isSummed } = findEarnings(entries, earningSums, totals.gross);
+  const { base, incentive, isSummed, areLabelsCertain } = findEarnings(
+    entries,
+    earningSums,
+    totals.gross,
+  );
   const allowances = base === null || incentive === null ? null : totals.gross - base - incentive;
   return {
     month: findMonth(segments),
     gross: createField(totals.gross, totals.isConfirmed || isSummed),
     base: createField(base, isSummed),
-    allowances: createField(allowances, isSummed),
-    incentive: createField(incentive, isSummed),
+    allowances: createField(allowances, isSummed && areLabelsCertain),
+    incentive: createField(incentive, isSummed && areLabelsCertain),
     deductions: createField(totals.deductions, totals.isConfirmed),
     takeHome: createField(totals.net, totals.isConfirmed),
   };

@@ -2,12 +2,12 @@ import { getOverlapX } from '../boxes.js';
 import { maxBy } from '../statistics.js';
 import { classifyLabel, findTermRole } from './labels.js';
 import { getGapX, getGapY, isAbove, isSameCell, joinWords, splitIntoRuns } from './layout.js';
-import { isJapanese, normalizeLabel } from './vocabulary.js';
+import { isJapanese } from './vocabulary.js';
 
 const MAX_LETTER_SPACING = 9;
 const MAX_LABEL_LENGTH = 9;
 
-const isSingleLetter = ({ text }) => normalizeLabel(text).length === 1;
+const isSingleLetter = ({ text }) => text.length === 1;
 
 function canContinuePhrase(left, right) {
   if (!isSameCell(left, right)) return false;
@@ -70,5 +70,8 @@ export function joinStackedPhrases(phrases) {
     if (stack) stack.push(phrase);
     else stacks.push([phrase]);
   }
-  return stacks.map(stack => joinWords(stack));
+  return stacks.map(stack => ({
+    ...joinWords(stack),
+    precedesNumber: stack.some(phrase => phrase.precedesNumber),
+  }));
 }

@@ -10,6 +10,9 @@ import { isJapanese } from './vocabulary.js';
 // A note such as "(5% of sales)" belongs to the label before it.
 const LABEL_NOTE = /(?<=\p{L} ?)\([^()]*[^\d\s(),.¥$£円-][^()]*\)/gu;
 
+// So does a small number, as in 残業手当2 or "Overtime x1.5".
+const LABEL_NUMBER = /(?<=\p{L} ?)[1-9]\d?(?:\.\d)?(?![\d.,:円])[%x]?/gu;
+
 /** Estimates the box of each UTF-16 unit of a segment's text, including the joining spaces. */
 function listCharacters(segment) {
   return segment.words.flatMap(word => {
@@ -44,6 +47,7 @@ function splitSegment(segment) {
   findDates(unclaimed)
     .filter(date => !date.couldBeAmount)
     .forEach(({ start, end }) => claimSpan(start, end, 'date'));
+  claimMatches(LABEL_NUMBER, 'text');
   claimMatches(NUMBER_PATTERN, 'number');
 
   return splitIntoRuns(characters, (a, b) => a.group === b.group).map(run => {

@@ -21,6 +21,8 @@ const MAX_CANDIDATE_COUNT = 12;
 const LINE_SUM_WEIGHT = 3.5;
 const CONFIRMED_BONUS = 4;
 const CONTRADICTION_PENALTY = 2;
+const MIN_CUMULATIVE_RATIO = 1.4;
+const MAX_DERIVED_DEDUCTION_SHARE = 0.55;
 const TAX_ROLES = ['deductionSubtotal', 'statutoryDeduction', 'deductions', 'total'];
 
 /** Collects what a slip says about one total: its printed candidates and its lines' sums. */
@@ -46,7 +48,9 @@ function createFieldEvidence(field, entries, lineSums) {
       weight: (entry?.weight ?? 0) + (explanation ? LINE_SUM_WEIGHT - explanation.cost : 0),
       isNamed,
       isSummed: Boolean(explanation),
-      isContradicted: !isNamed && named.some(other => !other.isUnderCumulativeHeading),
+      isContradicted:
+        !isNamed &&
+        named.some(other => !other.isUnderCumulativeHeading && hasReliableDigits(other)),
       isTrusted: isNamed
         ? Boolean(explanation) || hasReliableDigits(entry)
         : Boolean(entry) && entry.weight > 1 && Boolean(explanation) && explanation.cost < 2,
@@ -67,6 +71,17 @@ function listHypotheses({ gross, deductions, net }) {
   ].filter(totals => totals.gross > 0 && totals.net > 0);
 }
 
+/** Year-to-date totals agree with each other too, but the slip then prints far smaller ones. */
+function hasSmallerCounterpart(totals, evidence) {
+  const isFarSmaller = (value, field) => MIN_CUMULATIVE_RATIO * value < totals[field];
+  return evidence.net.named.some(
+    ({ role, value }) =>
+      role === 'net' &&
+      isFarSmaller(value, 'net') &&
+      evidence.gross.candidates.some(gross => gross > value && isFarSmaller(gross, 'gross')),
+  );
+}
+
 function assessHypothesis(totals, evidence) {
   const assessments = FIELDS.map(field => evidence[field].assessValue(totals[field]));
   const count = property => assessments.filter(assessment => assessment[property]).length;
@@ -79,7 +94,7 @@ function assessHypothesis(totals, evidence) {
     count('isTrusted') === 2 &&
     count('isContradicted') === 0 &&
     totals.deductions >= 0 &&
-    totals.deductions < 0.55 * totals.gross;
+    totals.deductions < MAX_DERIVED_DEDUCTION_SHARE * totals.gross;
   const score =
     sum(assessments.map(assessment => assessment.weight)) +
     (isConfirmed ? CONFIRMED_BONUS : 0) -
@@ -87,10 +102,18 @@ function assessHypothesis(totals, evidence) {
   return {
     ...totals,
     score,
-    isAcceptable: isConfirmed || isDerivable,
+    isAcceptable: (isConfirmed || isDerivable) && !hasSmallerCounterpart(totals, evidence),
     isContradicted: count('isContradicted') > 0,
     isConfirmed: isConfirmed || count('isSummed') === 2,
   };
+}
+
+function findClearWinner(hypotheses) {
+  const best = maxBy(hypotheses, hypothesis => hypothesis.score);
+  const isTied = hypotheses.some(
+    other => other.score === best.score && FIELDS.some(field => other[field] !== best[field]),
+  );
+  return isTied ? undefined : best;
 }
 
 /** Finds named totals that differ by one printed adjustment, such as a refund paid after tax. */
@@ -135,12 +158,11 @@ export function findTotals(entries, earningSums, deductionSums) {
     deductions: createFieldEvidence('deductions', entries, deductionSums),
     net: createFieldEvidence('net', entries, null),
   };
-  // Year-to-date totals agree with each other too, so a tie goes to the smaller gross.
+
   const hypotheses = listHypotheses(evidence)
     .map(totals => assessHypothesis(totals, evidence))
-    .filter(hypothesis => hypothesis.isAcceptable)
-    .sort((a, b) => a.gross - b.gross);
-  const best = maxBy(hypotheses, hypothesis => hypothesis.score);
+    .filter(hypothesis => hypothesis.isAcceptable);
+  const best = findClearWinner(hypotheses);
   if (best && !best.isContradicted) return best;
   return findAdjustedTotals(evidence, entries) ?? best ?? findSeparateTotals(evidence);
 }

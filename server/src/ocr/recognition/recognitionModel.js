@@ -28,9 +28,9 @@ function groupIntoBatches(lineImages) {
  * the tensors of PP-OCRv4. Concatenating two protobuf messages merges them, so they load as one
  * graph. `runModel` resolves, for each line image, to its frames of each output in `outputNames`.
  */
-export async function loadRecognitionModel(extension, outputNames) {
+export async function loadRecognitionModel(extension, outputNames, sessionOptions) {
   const baseModel = await readFile(modelPaths.recognitionPath);
-  const session = await createSession(Buffer.concat([baseModel, extension]));
+  const session = await createSession(Buffer.concat([baseModel, extension]), sessionOptions);
 
   return async function runModel(lineImages) {
     const results = new Map();

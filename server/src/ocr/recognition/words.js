@@ -30,8 +30,13 @@ function chooseReading(japaneseCharacters, stockCharacters) {
     japaneseCharacters.some(
       ({ text, confidence }) => NEEDS_JAPANESE_HEAD.test(text) && confidence > 0.7,
     );
-  const [chosen, other] = isJapanese ? [japanese, stock] : [stock, japanese];
-  if (getDigits(chosen) === '' || getDigits(chosen) === getDigits(other)) return chosen;
+  const preferred = isJapanese ? japanese : stock;
+  if (getDigits(preferred) === '' || getDigits(japanese) === getDigits(stock)) return preferred;
+
+  const hasLetterInNumber = /\d[.,]?[A-Za-z]+[.,]?\d+[.,]/.test(stock.text);
+  const isNumber = hasLetterInNumber || !/[A-Za-z]{2}/.test(stock.text);
+  const isStockWeaker = hasLetterInNumber || stock.digitConfidence < japanese.digitConfidence;
+  const chosen = isNumber && isStockWeaker && getDigits(japanese) !== '' ? japanese : preferred;
   return { ...chosen, digitConfidence: Math.min(chosen.digitConfidence, DISPUTED_CONFIDENCE) };
 }
 
