@@ -24,11 +24,12 @@ function buildMatchVectors(reference, wordCount) {
 /** Computes `(row + (row & matches)) | (row & ~matches)` across all words. */
 function computeNextRow(row, matches) {
   const wordCount = row.length;
-  const nextRow = new Int32Array(wordCount);
+  const nextRow = row.slice();
   let carry = 0;
   for (let wordIndex = 0; wordIndex < wordCount; wordIndex += 1) {
-    const word = row[wordIndex];
     const matchWord = matches[wordIndex];
+    if (matchWord === 0 && carry === 0) continue;
+    const word = row[wordIndex];
     const sum = word + (word & matchWord) + carry;
     carry = sum >> BITS_PER_WORD;
     nextRow[wordIndex] = (sum | (word & ~matchWord)) & FULL_WORD;

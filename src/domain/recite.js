@@ -3,9 +3,10 @@ import { findCommonSubsequence } from './commonSubsequence';
 /** Limits the scored part of a recital, so that typing many guesses cannot raise the score. */
 const MAX_RECITAL_LENGTH_RATIO = 1.5;
 
-// The group captures a number ("1,200.5") or a word ("don't", "B2B"). Any other letter, such as a
-// kana or a kanji, is a token by itself.
-const TOKEN = /(\d+(?:,\d{3})*(?:\.\d+)?|[\p{Lu}\p{Ll}](?:['‘’]?[\p{Lu}\p{Ll}\d])*)|[\p{L}\p{N}]/gu;
+// The group captures a number ("1,200.5") or a word ("don't", "B2B"). Any other letter is a token
+// by itself. The common kana and kanji come first, to skip the much larger Unicode classes.
+const TOKEN =
+  /[ぁ-ゖァ-ヺ\u4e00-\u9fff]|(\d+(?:,\d{3})*(?:\.\d+)?|[\p{Lu}\p{Ll}](?:['‘’]?[\p{Lu}\p{Ll}\d])*)|[\p{L}\p{N}]/gu;
 const INNER_PUNCTUATION = /[,'‘’]/g;
 
 /** Returns the `{ value, start, end }` tokens of NFKC-normalised text. */
