@@ -174,7 +174,7 @@ export const studyTours = [
       const storedSummary = await app.getField(t('products:summary.label')).inputValue();
       await app.goBack();
       await app.tap(t('products:week.3.action'));
-      await app.fill(t('products:recite.label'), summary.slice(0, 25) + summary.slice(-22));
+      await app.fill(t('products:recite.label'), summary.split(/[,、]/)[0]);
       await capture('recite');
       await app.tap(t('products:recite.check'));
       await capture('missed-words');

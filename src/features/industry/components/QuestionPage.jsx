@@ -1,4 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { LabelledMeter } from '../../../components/LabelledMeter';
 import { StackPage } from '../../../components/StackPage';
 import {
   Button,
@@ -7,10 +9,8 @@ import {
   FadeIn,
   IconAction,
   IconTile,
-  Meter,
   Row,
   spacing,
-  Stack,
   Typography,
   useAnnouncement,
 } from '../../../design-system';
@@ -22,6 +22,11 @@ export function QuestionPage({ book, itemIndex, onAnswer, onUndo }) {
   const total = book.quizItems.length;
   const position = t('common:position', { position: itemIndex + 1, total });
   useAnnouncement(`${position}. ${prompt}`);
+
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [id]);
 
   const footer = (
     <Row align="stretch">
@@ -43,15 +48,9 @@ export function QuestionPage({ book, itemIndex, onAnswer, onUndo }) {
         itemIndex > 0 && <IconAction icon="undo" label={t('quiz.undo')} onPress={onUndo} />
       }
       footer={footer}
+      scrollRef={scrollRef}
     >
-      <Row>
-        <Stack fill>
-          <Meter ratio={(itemIndex + 1) / total} />
-        </Stack>
-        <Typography variant="tag" color="muted">
-          {position}
-        </Typography>
-      </Row>
+      <LabelledMeter ratio={(itemIndex + 1) / total} label={position} />
       <FadeIn key={id} style={styles.question}>
         <Card style={styles.prompt}>
           <IconTile icon={book.industry.id} />

@@ -1,6 +1,7 @@
+import { LabelledMeter } from '../../../components/LabelledMeter';
 import { StackPage } from '../../../components/StackPage';
 import { getBook, getIndustry, listQuizItems } from '../../../content/industries';
-import { Meter, Row, Section, Stack, Typography } from '../../../design-system';
+import { Section, Stack, Typography } from '../../../design-system';
 import { useLocale } from '../../../i18n';
 import { BookCard } from '../components/BookCard';
 import { useAnswerCounts } from '../hooks';
@@ -15,14 +16,10 @@ export function IndustryScreen({ route }) {
     <StackPage title={industry.name}>
       <Stack>
         <Typography variant="title">{industry.tagline}</Typography>
-        <Row>
-          <Stack fill>
-            <Meter ratio={understoodCount / items.length} />
-          </Stack>
-          <Typography variant="tag" color="accent" maxFontSizeMultiplier={1.5}>
-            {t('understoodCount', { understoodCount, total: items.length })}
-          </Typography>
-        </Row>
+        <LabelledMeter
+          ratio={understoodCount / items.length}
+          label={t('understoodCount', { understoodCount, total: items.length })}
+        />
       </Stack>
       <Section title={t('section.primer')}>
         <BookCard book={primer} />

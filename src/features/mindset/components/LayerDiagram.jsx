@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.floatingButton,
+    paddingVertical: spacing.xs,
   },
   hint: { paddingTop: spacing.lg },
 });

@@ -38,4 +38,4 @@ export function LayerShape({ index }) {
 }
 
 // The block overflows its row, so that it rests on the one below.
-const styles = StyleSheet.create({ shape: { marginVertical: -spacing.md } });
+const styles = StyleSheet.create({ shape: { marginVertical: -spacing.lg } });

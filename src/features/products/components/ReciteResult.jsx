@@ -25,7 +25,7 @@ export function ReciteResult({ result, bestScore }) {
         <MetricCard
           icon="check"
           label={t('recite.matched')}
-          value={t('common:position', { position: matchedCount, total: tokenCount })}
+          value={`${matchedCount} / ${tokenCount}`}
         />
         <MetricCard
           icon="progress"

@@ -1,21 +1,9 @@
-import { Meter, Row, Stack, Typography } from '../../../design-system';
+import { LabelledMeter } from '../../../components/LabelledMeter';
+import { Typography } from '../../../design-system';
 import { REQUIRED_READ_COUNT } from '../../../domain/product';
 import { toWholePercent } from '../../../domain/score';
 import { useLocale } from '../../../i18n';
 import { formatReadCount } from '../formatReadCount';
-
-function renderMeter(ratio, label) {
-  return (
-    <Row>
-      <Stack fill>
-        <Meter ratio={Math.min(ratio, 1)} />
-      </Stack>
-      <Typography variant="tag" color="accent" maxFontSizeMultiplier={1.5}>
-        {label}
-      </Typography>
-    </Row>
-  );
-}
 
 /** What has been done in `week`: the summary, the number of reads or the best score. */
 export function WeekProgress({ product, week }) {
@@ -30,12 +18,19 @@ export function WeekProgress({ product, week }) {
     );
   }
   if (week === 2) {
-    return renderMeter(week2Reads / REQUIRED_READ_COUNT, formatReadCount(t, week2Reads));
+    return (
+      <LabelledMeter
+        ratio={Math.min(week2Reads / REQUIRED_READ_COUNT, 1)}
+        label={formatReadCount(t, week2Reads)}
+      />
+    );
   }
   if (week === 3 && week3BestScore !== null) {
-    return renderMeter(
-      week3BestScore,
-      t('recite.bestPercent', { percent: toWholePercent(week3BestScore) }),
+    return (
+      <LabelledMeter
+        ratio={week3BestScore}
+        label={t('recite.bestPercent', { percent: toWholePercent(week3BestScore) })}
+      />
     );
   }
   return null;

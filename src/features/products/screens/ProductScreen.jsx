@@ -13,6 +13,9 @@ import { WeekCard } from '../components/WeekCard';
 import { useStudiedProduct } from '../hooks';
 import { WEEK_TASKS } from '../weekTasks';
 
+/** Longer names are set smaller, so that the weeks stay in view. */
+const MAX_LARGE_NAME_LENGTH = 30;
+
 export function ProductScreen({ navigation, route }) {
   const { productId } = route.params;
   const { t, formatDate } = useLocale('products');
@@ -48,7 +51,11 @@ export function ProductScreen({ navigation, route }) {
       }
     >
       <Stack>
-        <Typography variant="title" role="heading" aria-level={2}>
+        <Typography
+          variant={product.name.length > MAX_LARGE_NAME_LENGTH ? 'subheading' : 'title'}
+          role="heading"
+          aria-level={2}
+        >
           {product.name}
         </Typography>
         <ProgrammeProgress product={product} />

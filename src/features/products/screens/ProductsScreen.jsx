@@ -1,8 +1,8 @@
-import { useSelector } from 'react-redux';
 import { PageList } from '../../../components/PageList';
 import { ROUTES } from '../../../components/routes';
 import { StackPage } from '../../../components/StackPage';
 import { Button, EmptyView, FloatingButton, Typography } from '../../../design-system';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useLocale } from '../../../i18n';
 import { selectOrderedProducts } from '../../../stores/products';
 import { ProductCard } from '../components/ProductCard';
@@ -11,7 +11,7 @@ const renderProduct = ({ item }) => <ProductCard product={item} />;
 
 export function ProductsScreen({ navigation }) {
   const { t } = useLocale('products');
-  const products = useSelector(selectOrderedProducts);
+  const products = useFocusedSelector(selectOrderedProducts);
   const heading = { title: t('common:skill.product'), subtitle: t('title') };
   const openEditor = () => navigation.navigate(ROUTES.productEditor);
 
