@@ -124,7 +124,7 @@ export const salaryTours = [
       await app.getText(t('salary:scan.status.cameraDenied')).waitFor();
       await capture('camera-denied');
       await choosePayslipPhoto(app);
-      await app.getText(t('salary:scan.status.partlyRead')).waitFor();
+      await app.getText(t('salary:scan.unreadHint')).waitFor();
       await capture('result');
       await scrollTo(app.getField(t('salary:field.incentive')));
       await capture('unread-field');

@@ -20,6 +20,7 @@ export function ScanProgressCard({ image, onCancel }) {
     <Card>
       <Image
         accessible
+        role="img"
         aria-label={t('scan.photo')}
         source={{ uri: image.uri }}
         resizeMethod="resize"
