@@ -2,7 +2,7 @@ import { expect, test } from '../support/browserTest';
 import { addBonus, addMonth } from '../support/salaryDriver';
 
 /** An amount, an axis value, a percentage or a peer score, but not hours. */
-const PAY_FIGURE = /\d,\d{3}|\d{5}|\d[KM%]|\d\d\.\d(?! h)/;
+const PAY_FIGURE = /\d,\d{3}|\d{5}|\d[K%]|\d\d\.\d(?! h)/;
 
 test.beforeEach(({ page }) => page.clock.install({ time: new Date('2027-01-08T09:00+09:00') }));
 

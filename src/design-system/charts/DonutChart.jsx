@@ -74,10 +74,12 @@ export function DonutChart({
           <Row key={slice.key} gap="sm" justify="flex-end" wrap>
             <View style={[styles.swatch, { backgroundColor: colors.series[index] }]} />
             <Typography style={styles.legendLabel}>{slice.label}</Typography>
-            <Typography color="muted">{slice.valueLabel}</Typography>
-            <Typography variant="label" align="right" style={styles.percent}>
-              {formatPercentage(percentages[index])}
-            </Typography>
+            <Row gap="sm">
+              <Typography color="muted">{slice.valueLabel}</Typography>
+              <Typography variant="label" align="right" style={styles.percent}>
+                {formatPercentage(percentages[index])}
+              </Typography>
+            </Row>
           </Row>
         ))}
       </Stack>
