@@ -7,7 +7,9 @@ import { COURSES, PHASES, SKILL_IDS } from '../catalog';
 import { ROUND_TIMEOUT_MS } from '../comeback';
 import { CURRENCIES } from '../currency';
 import { getFlowId } from '../flow';
+import { GOAL_STATUSES, HORIZONS } from '../goals';
 import { PLAYBACK_SPEEDS } from '../playback';
+import { WEEKS } from '../product';
 import { toMinutes } from '../studyTime';
 import { TEXT_LIMITS } from '../text';
 import {
@@ -102,9 +104,9 @@ export const RECORD_PARSERS = {
     {
       id: parseId,
       title: parseTitle,
-      horizon: createEnumParser(['long', 'short']),
+      horizon: createEnumParser(HORIZONS),
       dueDate: parseDate,
-      status: createEnumParser(['active', 'done', 'dropped']),
+      status: createEnumParser(GOAL_STATUSES),
       skillIds: createListParser(parseSkillId, SKILL_IDS.length),
       createdAt: parseInstant,
     },
@@ -161,7 +163,7 @@ export const RECORD_PARSERS = {
       week1Summary: allowNull(createTextParser(TEXT_LIMITS.note, { isRequired: true })),
       week2Reads: parseCount,
       week3BestScore: allowNull(parseScore),
-      currentWeek: createEnumParser([1, 2, 3, 'done']),
+      currentWeek: createEnumParser([...WEEKS, 'done']),
     },
     { week1Summary: product => product.currentWeek === 1 || product.week1Summary !== null },
   ),

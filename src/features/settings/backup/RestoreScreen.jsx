@@ -1,7 +1,6 @@
 import { StackPage } from '../../../components/StackPage';
 import { EmptyView, MenuCard, MenuItem, Notice, Section } from '../../../design-system';
 import { useLocale } from '../../../i18n';
-import { PageIntroduction } from '../components/PageIntroduction';
 import { SuccessPage } from '../components/SuccessPage';
 import { BackupSummary } from './BackupSummary';
 import { describeRefusal } from './describeRefusal';
@@ -32,11 +31,7 @@ export function RestoreScreen() {
     <StackPage title={t('restore.title')} footer={<RestoreControls restore={restore} />}>
       {status === 'none' && (
         <>
-          <PageIntroduction
-            icon="restore"
-            title={t('restore.heading')}
-            message={t('restore.message')}
-          />
+          <EmptyView icon="restore" title={t('restore.heading')} message={t('restore.message')} />
           <MenuCard>
             {STEPS.map((step, index) => (
               <MenuItem

@@ -60,9 +60,17 @@ export function useDeletion() {
   }
 
   async function requestDeletion() {
-    if ((await confirmStep('first')) && (await confirmStep('second'))) {
-      await runDeletion(deleteAccount());
-    }
+    // The second action also keeps the two red buttons apart, so a double tap cannot press both.
+    const choice = await choose({
+      title: t('deletion.first.title'),
+      message: t('deletion.first.message'),
+      actions: [
+        { value: 'continue', label: t('deletion.first.confirm'), kind: 'danger' },
+        { value: 'export', label: t('deletion.first.export'), kind: 'soft', icon: 'export' },
+      ],
+    });
+    if (choice === 'export') navigation.navigate(ROUTES.exportData);
+    if (choice === 'continue' && (await confirmStep('second'))) await runDeletion(deleteAccount());
   }
 
   return { requestDeletion, retryDeletion: () => runDeletion(attemptDeletion()) };

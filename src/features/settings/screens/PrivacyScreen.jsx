@@ -1,7 +1,6 @@
 import { StackPage } from '../../../components/StackPage';
-import { Section } from '../../../design-system';
+import { EmptyView, Section } from '../../../design-system';
 import { useLocale } from '../../../i18n';
-import { PageIntroduction } from '../components/PageIntroduction';
 import { TopicCard } from '../components/TopicCard';
 
 const OUTGOING_TOPICS = [
@@ -22,11 +21,7 @@ export function PrivacyScreen() {
   const { t } = useLocale('settings');
   return (
     <StackPage title={t('privacy.title')}>
-      <PageIntroduction
-        icon="privacy"
-        title={t('privacy.heading')}
-        message={t('privacy.message')}
-      />
+      <EmptyView icon="privacy" title={t('privacy.heading')} message={t('privacy.message')} />
       <Section title={t('privacy.exceptions')}>{OUTGOING_TOPICS.map(renderTopic)}</Section>
       <Section title={t('privacy.also')}>{OTHER_TOPICS.map(renderTopic)}</Section>
     </StackPage>

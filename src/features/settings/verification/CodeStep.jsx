@@ -1,9 +1,9 @@
 import { FormTextField } from '../../../components/FormTextField';
-import { Button, Row, useAnnouncement } from '../../../design-system';
+import { Button, Icon, Row, useAnnouncement } from '../../../design-system';
 import { useLocale } from '../../../i18n';
-import { PageIntroduction } from '../components/PageIntroduction';
 import { FailureNotice } from './FailureNotice';
 import { ResendButton } from './ResendButton';
+import { StepHeading } from './StepHeading';
 
 export function CodeStep({ verification }) {
   const { t } = useLocale('settings');
@@ -12,12 +12,13 @@ export function CodeStep({ verification }) {
   useAnnouncement(message);
   return (
     <>
-      <PageIntroduction icon="lock" title={t('verification.codeHeading')} message={message} />
+      <StepHeading position={2} title={t('verification.codeHeading')} message={message} />
       <FormTextField
         form={form}
         name="code"
         label={t('verification.code')}
         hint={t('verification.codeHint')}
+        leading={<Icon name="lock" color="faint" />}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -1,9 +1,9 @@
 import { API_ERROR_CODES } from '../../../api';
 import { FormTextField } from '../../../components/FormTextField';
-import { Button } from '../../../design-system';
+import { Button, Icon } from '../../../design-system';
 import { useLocale } from '../../../i18n';
-import { PageIntroduction } from '../components/PageIntroduction';
 import { FailureNotice } from './FailureNotice';
+import { StepHeading } from './StepHeading';
 
 /** After these failures, the user may still have a valid code from this request or an earlier one. */
 const POSSIBLY_SENT_CODES = [API_ERROR_CODES.rateLimited, API_ERROR_CODES.timeout];
@@ -13,8 +13,8 @@ export function PhoneStep({ verification, isForDeletion }) {
   const { form, failure, submitStep, skipToCode } = verification;
   return (
     <>
-      <PageIntroduction
-        icon="device"
+      <StepHeading
+        position={1}
         title={t('verification.phoneHeading')}
         message={isForDeletion ? t('verification.forDeletion') : t('verification.optional')}
       />
@@ -24,6 +24,7 @@ export function PhoneStep({ verification, isForDeletion }) {
         label={t('verification.phone')}
         hint={t('verification.phoneHint')}
         placeholder={t('verification.phonePlaceholder')}
+        leading={<Icon name="device" color="faint" />}
         inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={submitStep}
