@@ -1,0 +1,13 @@
+import storedValues from '../../../test/fixtures/format-1-store.json';
+import { createMemoryStorage } from '../../../test/support/createMemoryStorage';
+import { createDatabase } from './database';
+import { readSnapshot } from './readSnapshot';
+
+test('a record is stored beside a damaged log chunk, which stays as it is', async () => {
+  const storage = createMemoryStorage({ ...storedValues, '1/rounds/2027-01/0': '[{' });
+  const database = createDatabase(storage, (await readSnapshot(storage)).layout);
+  const record = { id: 'round-4', date: '2027-01-09' };
+  await database.commit({ documents: {}, changes: [{ table: 'rounds', type: 'insert', record }] });
+
+  expect(storage.writes).toEqual([{ '1/rounds/2027-01/1': JSON.stringify([record]) }]);
+});
