@@ -1,10 +1,13 @@
 import { locatePage, rectifyPage } from './detection/pageLocator.js';
+import { addRowOffsets } from './detection/rowCurvature.js';
 import { createTextDetector } from './detection/textDetector.js';
 import { findTextLines } from './detection/textLines.js';
 import { composeHomographies, createScaling } from './image/homography.js';
 import { createTextReader } from './recognition/textReader.js';
 
-function rotateAboutOrigin({ left, top, right, bottom, cellLeft, cellRight }) {
+const HALF_TURN = createScaling(-1);
+
+function rotateAboutOrigin({ left, top, right, bottom, cellLeft, cellRight, rowOffset }) {
   return {
     left: -right,
     top: -bottom,
@@ -12,7 +15,12 @@ function rotateAboutOrigin({ left, top, right, bottom, cellLeft, cellRight }) {
     bottom: -top,
     cellLeft: -cellRight,
     cellRight: -cellLeft,
+    rowOffset: -rowOffset,
   };
+}
+
+function applyRowOffset({ rowOffset, ...word }) {
+  return { ...word, top: word.top + rowOffset, bottom: word.bottom + rowOffset };
 }
 
 /**
@@ -28,12 +36,15 @@ export async function createPageReader() {
     const location = await locatePage(detector, image, surveyArea);
     if (!location) return [];
     const page = await rectifyPage(image, location, lineHeight);
-    const lines = await findTextLines(detector, page);
-    if (await reader.isUpsideDown(image, page.toImage, lines)) {
-      const toImage = composeHomographies(page.toImage, createScaling(-1));
-      return reader.readWords(image, toImage, lines.map(rotateAboutOrigin));
-    }
-    return reader.readWords(image, page.toImage, lines);
+    const lines = addRowOffsets(page, await findTextLines(detector, page));
+    const words = (await reader.isUpsideDown(image, page.toImage, lines))
+      ? await reader.readWords(
+          image,
+          composeHomographies(page.toImage, HALF_TURN),
+          lines.map(rotateAboutOrigin),
+        )
+      : await reader.readWords(image, page.toImage, lines);
+    return words.map(applyRowOffset);
   }
 
   return { readPage };

@@ -29,10 +29,16 @@ function listImages(layouts, conditions) {
 
 const IMAGE_SETS = {
   tuning: [
-    ...listImages({ ...japaneseLayouts, ...englishLayouts }, ['scan', 'photo', 'photo', 'turned']),
+    ...listImages({ ...japaneseLayouts, ...englishLayouts }, [
+      'scan',
+      'photo',
+      'photo',
+      'turned',
+      'curled',
+    ]),
     ...listImages(otherDocumentLayouts, ['scan', 'photo']),
   ],
-  'held-out': listImages(heldOutLayouts, ['scan', 'photo', 'photo', 'turned', 'turned']),
+  'held-out': listImages(heldOutLayouts, ['scan', 'photo', 'photo', 'turned', 'curled']),
   fixtures: [
     { file: 'ja-photo.jpg', layout: 'ja-spaced-ledger', condition: 'photo' },
     { file: 'ja-dark-screenshot.png', layout: 'ja-dark-app', condition: 'scan' },

@@ -40,6 +40,31 @@ function createScene(sheet, aspect, random) {
     </section>`;
 }
 
+/** Bends the rows of a sheet, as paper does when it is held or has been folded. */
+async function curlSheet(sheet, random) {
+  const { data, info } = await sharp(sheet)
+    .ensureAlpha()
+    .extend({ top: 40, bottom: 40, background: '#0000' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  const stride = width * channels;
+  const amplitude = random.float(0.008, 0.016) * width;
+  const frequency = random.float(3, 6) / width;
+  const phase = random.float(0, 2 * Math.PI);
+  const offsets = Array.from(
+    { length: stride },
+    (_, index) => amplitude * Math.sin((frequency * index) / channels + phase),
+  );
+  const curled = data.map((_, index) => {
+    const offset = offsets[index % stride] * (0.5 + index / data.length);
+    const source = index + Math.floor(offset) * stride;
+    const fraction = offset - Math.floor(offset);
+    return (1 - fraction) * (data[source] ?? 0) + fraction * (data[source + stride] ?? 0);
+  });
+  return sharp(curled, { raw: { width, height, channels } }).png().toBuffer();
+}
+
 async function addCameraArtifacts(scene, random) {
   const { width, height } = await sharp(scene).metadata();
   const pixels = await sharp(scene).removeAlpha().blur(random.float(0.6, 1.2)).raw().toBuffer();
@@ -47,7 +72,10 @@ async function addCameraArtifacts(scene, random) {
   return sharp(noisy, { raw: { width, height, channels: 3 } });
 }
 
-/** Starts Chromium. `renderImage` draws a layout as a 'scan' (PNG), a 'photo' or a 'turned' photo. */
+/**
+ * Starts Chromium. `renderImage` draws a layout as a 'scan' (PNG), or as a 'photo', a 'turned' photo
+ * or a photo of 'curled' paper (JPEG).
+ */
 export async function createRenderer() {
   const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ deviceScaleFactor: PIXEL_RATIO, offline: true });
@@ -74,7 +102,8 @@ export async function createRenderer() {
     if (condition === 'scan') return sheet;
 
     const { width, height } = await sharp(sheet).metadata();
-    const scene = await captureElement(createScene(sheet, width / height, random), 'section');
+    const paper = condition === 'curled' ? await curlSheet(sheet, random) : sheet;
+    const scene = await captureElement(createScene(paper, width / height, random), 'section');
     const photo = await addCameraArtifacts(scene, random);
     if (condition === 'turned') {
       const angle = random.pick([90, 180, 270]);

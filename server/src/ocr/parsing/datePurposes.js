@@ -3,11 +3,11 @@ import { findDates } from './dates.js';
 import { hasPayslipTitle } from './documentKind.js';
 import { classifyLabel } from './labels.js';
 import { findNearestAbove, getGapY, listLeftOf } from './layout.js';
+import { LINE_ROLES } from './roles.js';
 import { createKeywordMatcher, vocabulary } from './vocabulary.js';
 
 const RANGE_SEPARATOR = /^\s*(?:\(.\))?\s*(?:[-–—~〜ー一]+|to|through|thru|から|至)?\s*$/i;
 const SENTENCE = /ます|ました|ください|。|\p{Ll}[\p{L} ,']{30}/u;
-const ITEM_ROLES = ['incentive', 'allowance', 'payReduction', 'statutoryDeduction', 'cumulative'];
 
 // The order of the purposes in the vocabulary is their precedence.
 const purposeRules = Object.entries(vocabulary.dates).map(([purpose, keywords]) => ({
@@ -21,9 +21,21 @@ function findPurpose(text) {
   return purpose ?? (hasPayslipTitle(text) ? 'title' : undefined);
 }
 
+/** Whether text names a line or a running total, whose dates are not those of the slip. */
+function namesItem(text) {
+  const role = classifyLabel({ text, letterConfidence: 1 });
+  // "Salary" or 給料 beside a month is more often the title, and is for that month in any case.
+  return role !== 'base' && [...LINE_ROLES, 'cumulative'].includes(role);
+}
+
 /** Reads the purpose of a date that is alone in its segment from the label beside or above it. */
 function findNeighborPurpose(segment, segments) {
   const [left] = listLeftOf(segment, segments);
+  const precedesAmount = segments.some(
+    other => other.left > segment.right && isSameRow(other, segment) && /\d[.,]\d/.test(other.text),
+  );
+  if (left && precedesAmount && namesItem(left.text)) return 'ignored';
+
   const above = findNearestAbove(segment, segments);
   const purposes = [left, above && getGapY(above, segment) < 2 ? above : undefined]
     .filter(neighbor => neighbor && !/\d\d/.test(neighbor.text))
@@ -36,8 +48,7 @@ function describeSegmentDates(segment, segments) {
   return findDates(segment.text).map((date, index, dates) => {
     const before = segment.text.slice(dates[index - 1]?.end ?? 0, date.start);
     const after = segment.text.slice(date.end, dates[index + 1]?.start);
-    const context = { text: before + after, letterConfidence: 1 };
-    const isNote = SENTENCE.test(context.text) || ITEM_ROLES.includes(classifyLabel(context));
+    const isNote = SENTENCE.test(before + after) || namesItem(before + after);
     const purpose =
       findPurpose(before) ??
       (index === dates.length - 1 ? findPurpose(after) : undefined) ??

@@ -2,7 +2,7 @@ import { isSameRow } from '../boxes.js';
 import { getSoleValue, sum } from '../statistics.js';
 import { hasReliableDigits } from './confidence.js';
 import { isRoleCertain } from './labels.js';
-import { EARNING_ROLES } from './lineSums.js';
+import { EARNING_ROLES, UNCLASSIFIED_ROLES } from './roles.js';
 
 const MIN_BASE_SHARE = 0.15;
 const MIN_UNNAMED_BASE_SHARE = 0.4;
@@ -24,7 +24,7 @@ function assumeUnnamedBase(lines, gross) {
   const first = findFirstLine(lines);
   const isBase =
     !hasRole(lines, 'base') &&
-    ['unknown', 'unreadable'].includes(first.role) &&
+    UNCLASSIFIED_ROLES.includes(first.role) &&
     first.label !== undefined &&
     first.term >= MIN_UNNAMED_BASE_SHARE * gross;
   return lines.map(line => (isBase && line === first ? { ...line, role: 'base' } : line));

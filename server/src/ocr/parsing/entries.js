@@ -9,9 +9,12 @@ import {
 import { minBy } from '../statistics.js';
 import { findTermRole } from './labels.js';
 import { findNearestAbove, getGapX, getGapY, isAbove, isSameCell, listLeftOf } from './layout.js';
+import { TOTAL_ROLES } from './roles.js';
 
 const MAX_GAP_ABOVE = 3;
 const MAX_COLUMN_OFFSET = 12;
+// A summary card may print the name of a total under its figure.
+const CAPTION_COST = 0.95;
 const COLUMN_ROLES = ['currentColumn', 'quantityColumn', 'cumulative'];
 const SECTION_ROLES = ['currentColumn', 'earningsHeading', 'deductionsHeading'];
 // Added to the cost of pairing, so that a number prefers the name of an item to other text.
@@ -56,16 +59,24 @@ function findTokenAbove(number, tokens, maxGap) {
 function listPairings(number, tokens) {
   const [left] = listLeftOf(number, tokens);
   const above = findTokenAbove(number, tokens, MAX_GAP_ABOVE);
+  const caption = tokens.find(
+    token =>
+      TOTAL_ROLES.includes(token.role) &&
+      isAbove(number, token) &&
+      getGapY(number, token) < 1 &&
+      getOverlapX(number, token) > 0,
+  );
   const pairings = [];
   if (left?.role) {
     const misalignment = Math.abs(getCenterY(left) - getCenterY(number)) / getHeight(number);
     pairings.push({ label: left, cost: 0.002 * getGapX(left, number) + 0.2 * misalignment });
   }
   if (above?.role) pairings.push({ label: above, cost: 0.2 + getCostAbove(above, number) });
+  if (caption) pairings.push({ label: caption, cost: CAPTION_COST });
   return pairings.map(({ label, cost }) => ({ number, label, cost: cost + getRoleCost(label) }));
 }
 
-/** Gives each label to at most one number, beside it or below it, cheapest pairing first. */
+/** Gives each label to at most one neighboring number, cheapest pairing first. */
 function assignLabels(numbers, tokens) {
   const pairings = numbers.flatMap(number => listPairings(number, tokens));
   const labels = new Map();

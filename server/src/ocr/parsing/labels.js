@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { hasReliableLetters } from './confidence.js';
+import { UNCLASSIFIED_ROLES } from './roles.js';
 import { createKeywordMatcher, isJapanese, normalizeLabel, vocabulary } from './vocabulary.js';
 
 const roleEntries = Object.entries(vocabulary.roles);
@@ -61,8 +62,12 @@ export function classifyLabel(phrase) {
   return literalRole ?? findSimilarRole(bareText, isPlausibleTerm) ?? fallbackRole;
 }
 
-/** Whether a classified phrase was read well enough that a second reading would not change its role. */
+/** Whether a phrase was read so well that a second reading would not change its `role`. */
 export function isRoleCertain(phrase) {
-  const couldLackCharacter = !findTermRole(phrase.text) && normalizeLabel(phrase.text).length < 4;
-  return hasReliableLetters(phrase) && phrase.role !== 'unknown' && !couldLackCharacter;
+  if (UNCLASSIFIED_ROLES.includes(phrase.role)) return false;
+  const { length } = normalizeLabel(phrase.text);
+  // A long match cannot be an accident, and a short label that is no term may have lost a kanji.
+  if (findTermRole(phrase.text) || !isJapanese(phrase.text))
+    return length > 4 || hasReliableLetters(phrase);
+  return length > 3 && hasReliableLetters(phrase);
 }

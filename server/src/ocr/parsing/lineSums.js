@@ -1,6 +1,5 @@
-export const EARNING_ROLES = ['base', 'incentive', 'allowance'];
+import { DEDUCTION_ROLES, EARNING_ROLES, UNCLASSIFIED_ROLES } from './roles.js';
 
-const DEDUCTION_ROLES = ['statutoryDeduction', 'otherDeduction'];
 // A refund's minus sign is easily missed, or is not printed at all.
 const REVERSIBLE_ROLES = [...DEDUCTION_ROLES, 'payReduction', 'unknown'];
 const MAX_COST = 3;
@@ -98,7 +97,7 @@ function createLineSums(entries, section) {
 export function createEarningSums(entries) {
   return createLineSums(entries, {
     expectedRoles: EARNING_ROLES,
-    optionalRoles: ['payReduction', 'unknown', 'unreadable', 'information'],
+    optionalRoles: ['payReduction', ...UNCLASSIFIED_ROLES, 'information'],
     getSign: entry => (entry.isNegative || entry.role === 'payReduction' ? -1 : 1),
   });
 }
@@ -109,7 +108,7 @@ export function createDeductionSums(entries) {
   const arePrintedNegative = lines.filter(entry => entry.isNegative).length > lines.length / 2;
   const lineSums = createLineSums(entries, {
     expectedRoles: DEDUCTION_ROLES,
-    optionalRoles: ['deductionSubtotal', 'payReduction', 'unknown', 'unreadable'],
+    optionalRoles: ['deductionSubtotal', 'payReduction', ...UNCLASSIFIED_ROLES],
     getSign: entry => (entry.isNegative === arePrintedNegative ? 1 : -1),
   });
   // American stubs total taxes apart from what they call deductions.

@@ -92,7 +92,7 @@ function rankDates(dates) {
 function hasUnreadSource(source, dates, segments) {
   const hasUnreadTitle = segments.some(
     ({ text }) =>
-      /(?<![当今前先翌])月 ?[分度]/.test(text) &&
+      /(?<![当今前先翌])月 ?[分度]|(?:^|支給|年)月$/.test(text) &&
       !findDates(text).some(date => date.hasTitleSuffix),
   );
   const hasUnreadPeriodEnd =

@@ -26,6 +26,9 @@ describe('findMonth', () => {
       'Payslip May 2026    Pay Date 01/06/2026',
       'SalarySlipforthemonthofMay2026',
       'Pay Month: May-26',
+      'Salary May 2026    Pay Date 01/06/2026',
+      '支給年月    支給日\n202605      2026/06/10',
+      'Example Insurance Ltd    May 2026\nPay Date 01/06/2026',
     ]);
   });
 
@@ -44,6 +47,7 @@ describe('findMonth', () => {
       'Pay Period: 1 - 31 May 2026    Paid on 2 June 2026',
       'May 16 - 31, 2026    Pay Date: Jun 5, 2026',
       'Apr 27 to May 10, 2026',
+      'Period End 05/15/2026\nCommission    04/01/2026 - 04/30/2026    790.55',
       'Period Start    Period End    Pay Date\n2026-04-27      2026-05-26    2026-06-01',
     ]);
   });
@@ -66,6 +70,7 @@ describe('findMonth', () => {
       '2026年〓月分    支給日 2026年6月10日',
       '2028年5月分    支給日 2026年6月10日',
       '5月分給与',
+      '年     月    支給日\n2026   5     2026/06/10',
       'TEL 03-2026-1234',
     ]);
   });

@@ -73,6 +73,28 @@ describe('parsePayslip', () => {
       assert.deepEqual(readFigures(text, { linePitch: 21 }), YEN_FIELDS);
     });
 
+    test('reads totals that are named under their figures', () => {
+      const text = `
+        323,635円       372,400円       48,765円
+        差引支給額      総支給額        控除合計
+
+        基本給                         250,000円
+        歩合給                          81,230円
+        通勤手当                        41,170円`;
+      assert.deepEqual(readFigures(text), YEN_FIELDS);
+    });
+
+    test('skips notes between a label and its amount', () => {
+      const text = `
+        Base salary       Monthly              2,000.00
+        Commission        5% of $15,811.00       790.55
+        Car allowance     Taxable                150.00
+        Gross pay                              2,940.55
+        Income tax        Code 1257L           (492.51)
+        Net pay                                2,448.04`;
+      assert.deepEqual(readFigures(text), DOLLAR_FIELDS);
+    });
+
     const table = `
         Regular         80.00   25.00   2,000.00   18,000.00
         Overtime         4.00   37.50     150.00      975.00

@@ -4,6 +4,7 @@ import { NUMBER_PATTERN, parseAmount } from './amounts.js';
 import { findDates, maskSpan } from './dates.js';
 import { classifyLabel, findTermRole } from './labels.js';
 import { joinWords, splitIntoRuns } from './layout.js';
+import { removeNotes } from './notes.js';
 import { joinFragments, joinStackedPhrases } from './phrases.js';
 import { isJapanese } from './vocabulary.js';
 
@@ -81,10 +82,8 @@ export function tokenizeRows(rows) {
       }
     }
   }
-  return {
-    numbers,
-    phrases: joinStackedPhrases(phrases)
-      .map(phrase => ({ ...phrase, role: classifyLabel(phrase) }))
-      .filter(phrase => phrase.role !== 'unit'),
-  };
+  const classified = joinStackedPhrases(phrases)
+    .map(phrase => ({ ...phrase, role: classifyLabel(phrase) }))
+    .filter(phrase => phrase.role !== 'unit');
+  return { numbers, phrases: removeNotes(classified, numbers) };
 }
