@@ -54,7 +54,7 @@ test.describe('Study log', () => {
   });
 
   test('added study counts on Home', async ({ app }) => {
-    await expect(app.getByTestId('session-card')).toContainText('Away from the app');
+    await expect(app.getByTestId('session-row')).toContainText('Away from the app');
     await app.goBack();
 
     await expect(app.getByTestId('minutes-today')).toContainText('Today90 min');

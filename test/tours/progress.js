@@ -40,7 +40,7 @@ export const progressTours = [
       await app.tap(t('screen.studyLog'));
       await capture('study-log');
       await app.tap(t('studyLog:previousMonth'));
-      await app.tap(app.getByTestId('session-card').first());
+      await app.tap(app.getByTestId('session-row').first());
       await capture('session-editor');
       await app.tap(t('action.delete'));
       await capture('delete-sheet');

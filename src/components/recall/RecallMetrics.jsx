@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { MetricCard, Row } from '../../design-system';
 import { useLocale } from '../../i18n';
 
@@ -10,6 +11,7 @@ export function RecallMetrics({ summary }) {
     return (
       <MetricCard
         icon={icon}
+        style={styles.tile}
         testID={metric}
         label={t(`metric.${metric}`)}
         value={value === null ? t('noValue') : t(`value.${metric}`, { value })}
@@ -24,3 +26,6 @@ export function RecallMetrics({ summary }) {
     </Row>
   );
 }
+
+// Keeps the two figures level when only one label wraps.
+const styles = StyleSheet.create({ tile: { flex: 1, justifyContent: 'space-between' } });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { toMinutes } from '../../domain/studyTime';
 import { useLocale } from '../../i18n';
@@ -17,9 +17,13 @@ export function useMonthSessions(month) {
   // Every change to the log replaces totalsByDate, so that dependency reads the month again.
   useEffect(() => {
     let isCurrent = true;
+    // The transition lets the screen's header paint before the list renders.
+    function showResult(status, sessions) {
+      if (isCurrent) startTransition(() => setResult({ month, status, sessions }));
+    }
     dispatch(readLogMonth('sessions', month)).then(
-      sessions => isCurrent && setResult({ month, status: 'loaded', sessions }),
-      () => isCurrent && setResult({ month, status: 'failed', sessions: [] }),
+      sessions => showResult('loaded', sessions),
+      () => showResult('failed', []),
     );
     return () => {
       isCurrent = false;

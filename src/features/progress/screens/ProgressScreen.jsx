@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { RecallMetrics } from '../../../components/recall/RecallMetrics';
 import { StackPage } from '../../../components/StackPage';
 import { SegmentedControl } from '../../../design-system';
@@ -38,12 +39,14 @@ export function ProgressScreen() {
         <>
           <RecallMetrics summary={overall} />
           <WeeklyTrend weeks={weeks} />
-          <PhaseBreakdown phases={phases} />
         </>
       ) : (
         <NoRoundsView />
       )}
-      <MostMissed />
+      <DeferredContent>
+        {hasRounds && <PhaseBreakdown phases={phases} />}
+        <MostMissed />
+      </DeferredContent>
     </StackPage>
   );
 }

@@ -7,19 +7,13 @@ import { Button, EmptyView, FloatingButton } from '../../../design-system';
 import { toMonth } from '../../../domain/calendar';
 import { useToday } from '../../../hooks/useToday';
 import { useLocale } from '../../../i18n';
-import { DayHeading } from '../components/DayHeading';
+import { DaySessions } from '../components/DaySessions';
 import { MonthStepper } from '../components/MonthStepper';
-import { SessionCard } from '../components/SessionCard';
 import { useMonthSessions } from '../hooks';
-import { toLogRows } from '../logRows';
+import { groupByDate } from '../groupByDate';
 import { selectLogMonths } from '../selectors';
 
-const getRowType = row => row.type;
-
-function renderRow({ item: row }) {
-  if (row.type === 'day') return <DayHeading date={row.date} seconds={row.seconds} />;
-  return <SessionCard session={row.session} />;
-}
+const renderDay = ({ item }) => <DaySessions date={item.id} sessions={item.sessions} />;
 
 export function StudyLogScreen({ navigation, route }) {
   const { t } = useLocale('studyLog');
@@ -27,7 +21,7 @@ export function StudyLogScreen({ navigation, route }) {
   const month = route.params?.month ?? currentMonth;
   const months = useSelector(state => selectLogMonths(state, currentMonth));
   const { status, sessions, retryRead } = useMonthSessions(month);
-  const rows = useMemo(() => toLogRows(sessions), [sessions]);
+  const days = useMemo(() => groupByDate(sessions), [sessions]);
 
   return (
     <StackPage
@@ -59,9 +53,9 @@ export function StudyLogScreen({ navigation, route }) {
       {status === 'loaded' && (
         <PageList
           hasFloatingButton
-          data={rows}
-          getItemType={getRowType}
-          renderItem={renderRow}
+          data={days}
+
+          renderItem={renderDay}
           ListEmptyComponent={
             <EmptyView icon="history" title={t('empty.title')} message={t('empty.message')} />
           }
