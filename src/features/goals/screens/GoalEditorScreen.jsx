@@ -51,7 +51,12 @@ export function GoalEditorScreen({ route }) {
         autoFocus={!goal}
         enterKeyHint="done"
       />
-      <SegmentedField form={form} name="horizon" values={HORIZONS} />
+      <SegmentedField
+        form={form}
+        name="horizon"
+        label={t('horizon.label')}
+        options={HORIZONS.map(value => ({ value, label: t(`horizon.${value}`) }))}
+      />
       <FormDateField
         form={form}
         name="dueDate"
@@ -60,7 +65,12 @@ export function GoalEditorScreen({ route }) {
         maximumDate={MAX_PICKER_DATE}
       />
       <SkillsField form={form} />
-      <SegmentedField form={form} name="status" values={GOAL_STATUSES} />
+      <SegmentedField
+        form={form}
+        name="status"
+        label={t('status.label')}
+        options={GOAL_STATUSES.map(value => ({ value, label: t(`status.${value}`) }))}
+      />
     </EditorPage>
   );
 }
