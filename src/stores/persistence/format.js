@@ -39,9 +39,13 @@ export function getChunkSize(table) {
   return TABLES[table].chunkSize;
 }
 
+export function getPartition(table, record) {
+  return TABLES[table].getPartition?.(record) ?? 'all';
+}
+
 /** Returns the path `<table>/<partition>`, under which the chunks are numbered from 0. */
 export function getPartitionPath(table, record) {
-  return `${table}/${TABLES[table].getPartition?.(record) ?? 'all'}`;
+  return `${table}/${getPartition(table, record)}`;
 }
 
 export function toStorageKey(generation, path) {

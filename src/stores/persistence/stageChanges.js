@@ -1,4 +1,4 @@
-import { getChunkSize, getPartitionPath } from './format';
+import { getChunkSize, getPartition, getPartitionPath } from './format';
 
 /**
  * Works out which chunks a list of record changes rewrites. Nothing is written or mutated.
@@ -56,16 +56,20 @@ export function stageTables(tables) {
   const chunks = new Map();
   const chunkCounts = new Map();
   for (const [table, records] of Object.entries(tables)) {
-    const recordCounts = new Map();
+    const lastChunks = new Map();
     for (const record of records) {
-      const partitionPath = getPartitionPath(table, record);
-      const recordIndex = recordCounts.get(partitionPath) ?? 0;
-      const chunkIndex = Math.floor(recordIndex / getChunkSize(table));
-      const path = `${partitionPath}/${chunkIndex}`;
-      if (!chunks.has(path)) chunks.set(path, []);
-      chunks.get(path).push(record);
-      recordCounts.set(partitionPath, recordIndex + 1);
-      chunkCounts.set(partitionPath, chunkIndex + 1);
+      const partition = getPartition(table, record);
+      const lastChunk = lastChunks.get(partition);
+      if (lastChunk && lastChunk.length < getChunkSize(table)) {
+        lastChunk.push(record);
+      } else {
+        const partitionPath = getPartitionPath(table, record);
+        const chunkIndex = chunkCounts.get(partitionPath) ?? 0;
+        const chunk = [record];
+        lastChunks.set(partition, chunk);
+        chunks.set(`${partitionPath}/${chunkIndex}`, chunk);
+        chunkCounts.set(partitionPath, chunkIndex + 1);
+      }
     }
   }
   return { chunks, chunkCounts };
