@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MenuCard, MenuItem, Row, spacing, Stack, Typography } from '../../../design-system';
 import { useLocale } from '../../../i18n';
@@ -16,7 +17,10 @@ const LISTED_TABLES = [
 ];
 
 /** A backup file's name, its export time and its record counts. */
-export function BackupSummary({ fileName, backup: { exportedAt, tables } }) {
+export const BackupSummary = memo(function BackupSummaryCard({
+  fileName,
+  backup: { exportedAt, tables },
+}) {
   const { t, formatDate } = useLocale('settings');
   return (
     <MenuCard>
@@ -42,7 +46,7 @@ export function BackupSummary({ fileName, backup: { exportedAt, tables } }) {
       </Stack>
     </MenuCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   counts: { padding: spacing.lg },
