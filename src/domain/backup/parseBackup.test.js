@@ -11,6 +11,7 @@ test.each([
   ['tab indentation', JSON.stringify(root, null, '\t')],
   ['no whitespace', JSON.stringify(root)],
   ['its members reordered', JSON.stringify(Object.fromEntries(Object.entries(root).reverse()))],
+  ['an instant in local time', changeBackupValue(['exportedAt'], '2027-01-08T07:47:23+09:00')],
   ['an unknown field', changeBackupValue(['goals', 0, 'memo'], 'x'.repeat(600_000))],
   ['a verification added', changeBackupValue(['settings', 'verifiedPhone'], true)],
   ['daily totals added', changeBackupValue(['dailyTotals'], [{ id: '2027-01-01' }])],
@@ -82,13 +83,18 @@ describe('fuzzing', () => {
     ]);
   }
 
+  const normalizeInstant = (key, value) =>
+    typeof value === 'string' && /^\d{4}-\d\d-\d\d[T ]/.test(value)
+      ? new Date(value).toJSON()
+      : value;
+
   async function expectRefusalOrExactValues(text) {
     const result = await parseBackup(text).catch(error => error);
     if (result instanceof Error) {
       expect(result).toBeInstanceOf(BackupError);
     } else {
       const { tables, ...documents } = result;
-      expect(JSON.parse(text)).toMatchObject({ ...documents, ...tables });
+      expect(JSON.parse(text, normalizeInstant)).toMatchObject({ ...documents, ...tables });
     }
   }
 

@@ -1,10 +1,12 @@
 // A parser returns a valid JSON value, without unknown fields, or throws a BackupError.
 // These replace yup here because a backup holds over 100,000 records.
+import { parseISO } from 'date-fns/parseISO';
 import { BackupError } from './BackupError';
 
 const ID_PATTERN = /^[\w-]{1,64}$/;
 const DATE_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const UTC_TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,3})?Z$/;
+const UTC_TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const ZONED_INSTANT_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:?\d\d)$/;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
@@ -35,7 +37,7 @@ function isExistingDate(text) {
   return day <= SHORTEST_MONTH_DAY_COUNT || new Date(text).getUTCDate() === day;
 }
 
-function isExistingInstant(text) {
+function isCanonicalInstant(text) {
   return (
     isExistingDate(text.slice(0, DATE_LENGTH)) && UTC_TIME_PATTERN.test(text.slice(DATE_LENGTH))
   );
@@ -45,13 +47,25 @@ export function createStringParser(isValid, reason) {
   return createParser(value => typeof value === 'string' && isValid(value), reason);
 }
 
+const parseString = createParser(value => typeof value === 'string');
+
 export const parseBoolean = createParser(value => typeof value === 'boolean');
 export const parseArray = createParser(Array.isArray);
 export const parseObject = createParser(
   value => typeof value === 'object' && value !== null && !Array.isArray(value),
 );
 export const parseDate = createStringParser(isExistingDate, 'impossibleDate');
-export const parseInstant = createStringParser(isExistingInstant, 'impossibleDate');
+
+const parseCanonicalInstant = createStringParser(isCanonicalInstant, 'impossibleDate');
+
+/** Returns the instant in UTC with milliseconds, since records are sorted by that text. */
+export function parseInstant(value) {
+  if (isCanonicalInstant(parseString(value))) return value;
+  // Some JSON tools rewrite instants with an offset. toJSON returns null for an invalid date.
+  return parseCanonicalInstant(
+    ZONED_INSTANT_PATTERN.test(value) ? parseISO(value).toJSON() : value,
+  );
+}
 
 // Ids are keys of plain objects, where a name such as "__proto__" or "constructor" is taken.
 export const parseId = createStringParser(id => ID_PATTERN.test(id) && !(id in Object.prototype));
@@ -70,7 +84,6 @@ export function createIntegerParser(min, max) {
 
 /** `maxLength` counts untrimmed code points, so that padding cannot enlarge a stored chunk. */
 export function createTextParser(maxLength, { isRequired = false } = {}) {
-  const parseString = createStringParser(() => true);
   return value => {
     const text = parseString(value);
     // A code point is at most two UTF-16 units, so the first test spares splitting a huge string.
