@@ -11,3 +11,11 @@ test('a record is stored beside a damaged log chunk, which stays as it is', asyn
 
   expect(storage.writes).toEqual([{ '1/rounds/2027-01/1': JSON.stringify([record]) }]);
 });
+
+test('values left by a failed replacement do not become part of the next one', async () => {
+  const storage = createMemoryStorage({ ...storedValues, '2/goals/all/0': '[{"id":"stale"}]' });
+  const database = createDatabase(storage, (await readSnapshot(storage)).layout);
+  await database.replaceAll({ documents: {}, tables: {} });
+
+  expect((await readSnapshot(storage)).state.goals).toEqual({});
+});
