@@ -1,13 +1,25 @@
 import { ArticleSection } from '../../../components/ArticleSection';
 import { Callout } from '../../../components/Callout';
-import { Card, IconTile, Row, Stack, Typography } from '../../../design-system';
+import { Stack, Typography } from '../../../design-system';
+import { useProgressiveItems } from '../../../hooks/useProgressiveItems';
 import { useLocale } from '../../../i18n';
+import { FirstQuestions } from './FirstQuestions';
+import { Glossary } from './Glossary';
 
 const PROSE_SECTIONS = ['buyers', 'moneyFlow', 'pains', 'calendar'];
+const INITIAL_SECTION_COUNT = 2;
 
 export function Primer({ book }) {
   const { t } = useLocale('industry');
   const { primer, tagline } = book.industry;
+  const sections = useProgressiveItems(
+    [
+      ...PROSE_SECTIONS.map(name => ({ name, paragraphs: [primer[name]] })),
+      { name: 'terms', children: <Glossary terms={primer.terms} /> },
+      { name: 'firstQuestions', children: <FirstQuestions questions={primer.firstQuestions} /> },
+    ],
+    INITIAL_SECTION_COUNT,
+  );
   return (
     <>
       <Stack gap="xs">
@@ -19,33 +31,9 @@ export function Primer({ book }) {
         </Typography>
       </Stack>
       <Callout icon="idea" label={t('book.readingGoal')} text={book.readingGoal} />
-      {PROSE_SECTIONS.map(name => (
-        <ArticleSection key={name} heading={t(`primer.${name}`)} paragraphs={[primer[name]]} />
+      {sections.map(({ name, ...props }) => (
+        <ArticleSection key={name} heading={t(`primer.${name}`)} {...props} />
       ))}
-      <ArticleSection heading={t('primer.terms')}>
-        <Card gap="lg">
-          {primer.terms.map(({ term, meaning }) => (
-            <Stack key={term} gap="xxs" accessible>
-              <Typography variant="subheading" color="accent">
-                {term}
-              </Typography>
-              <Typography variant="reading">{meaning}</Typography>
-            </Stack>
-          ))}
-        </Card>
-      </ArticleSection>
-      <ArticleSection heading={t('primer.firstQuestions')}>
-        <Card gap="lg">
-          {primer.firstQuestions.map((question, index) => (
-            <Row key={question} align="flex-start">
-              <IconTile text={index + 1} />
-              <Stack fill>
-                <Typography variant="spoken">{question}</Typography>
-              </Stack>
-            </Row>
-          ))}
-        </Card>
-      </ArticleSection>
     </>
   );
 }

@@ -5,9 +5,12 @@ import { ROUTES } from '../../../components/routes';
 import { StackPage } from '../../../components/StackPage';
 import { listIndustries, listQuizItems } from '../../../content/industries';
 import { Button, EmptyView, Typography } from '../../../design-system';
+import { useProgressiveItems } from '../../../hooks/useProgressiveItems';
 import { useLocale } from '../../../i18n';
 import { selectQueuedItemIds } from '../../../stores/quizResults';
 import { QueuedItemCard } from '../components/QueuedItemCard';
+
+const INITIAL_CARD_COUNT = 2;
 
 const renderItem = ({ item }) => <QueuedItemCard item={item} />;
 
@@ -23,6 +26,7 @@ export function ReviewQueueScreen({ navigation }) {
   const { t, language } = useLocale('industry');
   const itemIds = useSelector(selectQueuedItemIds);
   const items = useMemo(() => listItemsWithIndustry(language, itemIds), [language, itemIds]);
+  const renderedItems = useProgressiveItems(items, INITIAL_CARD_COUNT);
   const title = t('common:screen.reviewQueue');
 
   if (items.length === 0) {
@@ -51,7 +55,7 @@ export function ReviewQueueScreen({ navigation }) {
       isScrollable={false}
     >
       <PageList
-        data={items}
+        data={renderedItems}
         renderItem={renderItem}
         ListHeaderComponent={<Typography color="muted">{t('queue.introduction')}</Typography>}
       />

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { ROUTES } from '../../../components/routes';
 import { Card, Icon, Row, Stack, Typography } from '../../../design-system';
 import { useLocale } from '../../../i18n';
 import { ProgrammeProgress } from './ProgrammeProgress';
 
-export function ProductCard({ product }) {
+export const ProductCard = memo(function ProductCardContent({ product }) {
   const { t } = useLocale('products');
   const navigation = useNavigation();
   return (
@@ -30,4 +31,4 @@ export function ProductCard({ product }) {
       <ProgrammeProgress product={product} />
     </Card>
   );
-}
+});
