@@ -1,7 +1,7 @@
 // Each `onProgress` receives a ratio from 0 to 1.
 import { BackupError } from '../domain/backup/BackupError';
 import { MAX_BACKUP_BYTES } from '../domain/backup/format';
-import { mapTables } from '../domain/backup/mapTables';
+import { forEachBatch } from '../domain/backup/forEachBatch';
 import { parseBackup } from '../domain/backup/parseBackup';
 import { BACKUP_TABLE_NAMES } from '../domain/backup/recordParsers';
 import { serializeBackup } from '../domain/backup/serializeBackup';
@@ -78,8 +78,9 @@ export async function readBackupFile(file, onProgress) {
 async function recomputeDailyTotals({ sessions, rounds }, onProgress) {
   const accumulators = { sessions: accumulateSession, rounds: accumulateRound };
   const totalsByDate = {};
-  const addRecord = (record, table) => accumulators[table](totalsByDate, record, 1);
-  await mapTables({ sessions, rounds }, addRecord, onProgress);
+  const addRecords = (records, table) =>
+    records.forEach(record => accumulators[table](totalsByDate, record, 1));
+  await forEachBatch({ sessions, rounds }, addRecords, onProgress);
   return Object.values(totalsByDate);
 }
 

@@ -1,11 +1,11 @@
 import { BackupError } from './BackupError';
+import { forEachBatch } from './forEachBatch';
 import {
   BACKUP_APP_ID,
   BACKUP_FORMAT_VERSION,
   REPLACEMENT_CHARACTER,
   STORAGE_DUMP_APP_ID,
 } from './format';
-import { mapTables } from './mapTables';
 import {
   BACKUP_TABLE_NAMES,
   parseBookTimer,
@@ -24,12 +24,16 @@ import {
 const APP_MEMBER_PATTERN = new RegExp(`"app"\\s*:\\s*"${BACKUP_APP_ID}"`);
 const UTF16_APP_ID = [...BACKUP_APP_ID].join('\0');
 
+function mapTableNames(getValue) {
+  return Object.fromEntries(BACKUP_TABLE_NAMES.map(table => [table, getValue(table)]));
+}
+
 const parseRoot = createRecordParser({
   formatVersion: createEnumParser([BACKUP_FORMAT_VERSION]),
   exportedAt: parseInstant,
   settings: parsePreferences,
   bookTimer: parseBookTimer,
-  ...Object.fromEntries(BACKUP_TABLE_NAMES.map(table => [table, parseArray])),
+  ...mapTableNames(() => parseArray),
 });
 
 function parseJson(text) {
@@ -45,7 +49,7 @@ function parseJson(text) {
 
 /** Returns a function that parses one record and refuses a unique key that it has seen before. */
 function createTableRecordParser() {
-  const idsByTable = Object.fromEntries(BACKUP_TABLE_NAMES.map(table => [table, new Set()]));
+  const idsByTable = mapTableNames(() => new Set());
   const salaryMonths = new Set();
   const stepIds = new Set();
 
@@ -70,7 +74,7 @@ function createTableRecordParser() {
 
 /**
  * Resolves to the `{ exportedAt, settings, bookTimer, tables }` of a backup file's `text`, or
- * rejects with a BackupError. See mapTables for `onProgress`.
+ * rejects with a BackupError. See forEachBatch for `onProgress`.
  */
 export async function parseBackup(text, onProgress) {
   const root = parseJson(text);
@@ -82,9 +86,14 @@ export async function parseBackup(text, onProgress) {
   if (text.includes(REPLACEMENT_CHARACTER)) throw new BackupError('wrongEncoding');
 
   const { exportedAt, settings, bookTimer } = parseRoot(root);
-  const tables = await mapTables(
-    Object.fromEntries(BACKUP_TABLE_NAMES.map(table => [table, root[table]])),
-    createTableRecordParser(),
+  const parseRecord = createTableRecordParser();
+  const tables = mapTableNames(() => []);
+  await forEachBatch(
+    mapTableNames(table => root[table]),
+    (values, table, startIndex) =>
+      values.forEach((value, index) =>
+        tables[table].push(parseRecord(value, table, startIndex + index)),
+      ),
     onProgress,
   );
   return { exportedAt, settings, bookTimer, tables };
