@@ -1,4 +1,4 @@
-import { locatePage, rectifyPage } from './detection/pageLocator.js';
+import { findPage } from './detection/pageLocator.js';
 import { addRowOffsets } from './detection/rowCurvature.js';
 import { createTextDetector } from './detection/textDetector.js';
 import { findTextLines } from './detection/textLines.js';
@@ -33,10 +33,9 @@ export async function createPageReader() {
   const reader = await createTextReader();
 
   async function readPage(image, { surveyArea, lineHeight }) {
-    const location = await locatePage(detector, image, surveyArea);
-    if (!location) return [];
-    const page = await rectifyPage(image, location, lineHeight);
-    const lines = addRowOffsets(page, await findTextLines(detector, page));
+    const page = await findPage(detector, image, { surveyArea, lineHeight });
+    if (!page) return [];
+    const lines = addRowOffsets(page, findTextLines(page));
     const words = (await reader.isUpsideDown(image, page.toImage, lines))
       ? await reader.readWords(
           image,

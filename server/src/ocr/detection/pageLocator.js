@@ -20,6 +20,8 @@ import { estimatePerspective } from './perspective.js';
 import { roundToDetectorSize } from './textDetector.js';
 
 const MIN_REGION_COUNT = 4;
+const MAX_SURVEY_SCALE = 1.5;
+const MIN_LINE_HEIGHT_RATIO = 0.65;
 const EDGE_IMAGE_TEXT_SPAN = 1000;
 const MAX_PAGE_AREA = 1_900_000;
 const PAGE_MARGIN_IN_LINES = 3;
@@ -29,22 +31,28 @@ function scaleImage(image, scale) {
   return resizeImage(image, scaleSide(image.width), scaleSide(image.height));
 }
 
-/** Detects text on a reduced copy of `image`, and returns the lines in `image` coordinates. */
-async function surveyText(detector, image, surveyArea) {
-  const scale = Math.min(1.5, Math.sqrt(surveyArea / (image.width * image.height)));
+/** Maps a detected region to a line in the coordinates of the original image. */
+function toImageLine({ x, y, angle, length, thickness, margin }, toImage) {
+  const halfLength = length / 2 + margin;
+  const ends = [-halfLength, halfLength].map(offset =>
+    transformPoint(toImage, { x: x + offset * Math.cos(angle), y: y + offset * Math.sin(angle) }),
+  );
+  const spanX = ends[1].x - ends[0].x;
+  const spanY = ends[1].y - ends[0].y;
+  const imageLength = Math.hypot(spanX, spanY);
+  const height = ((thickness / 2 + margin) * imageLength) / halfLength;
+  return { ends, angle: Math.atan2(spanY, spanX), length: imageLength, height };
+}
+
+/** Detects text on a copy of the whole image that has about `surveyArea` pixels. */
+async function surveyImage(detector, image, surveyArea) {
+  const scale = Math.min(MAX_SURVEY_SCALE, Math.sqrt(surveyArea / (image.width * image.height)));
   const width = roundToDetectorSize(image.width * scale);
   const height = roundToDetectorSize(image.height * scale);
-  if (width * height > 2 * surveyArea) return [];
-  const regions = await detector.detectRegions(await resizeImage(image, width, height));
-  const scaleX = image.width / width;
-  const scaleY = image.height / height;
-  return regions.map(({ x, y, angle, length, thickness, margin }) => ({
-    x: x * scaleX,
-    y: y * scaleY,
-    angle: Math.atan2(Math.sin(angle) * scaleY, Math.cos(angle) * scaleX),
-    length: (length + 2 * margin) / scale,
-    height: (thickness + 2 * margin) / scale,
-  }));
+  return {
+    regions: await detector.detectRegions(await resizeImage(image, width, height)),
+    toImage: createScaling(image.width / width, image.height / height),
+  };
 }
 
 /** The circular mean of the lines' directions, modulo 180 degrees, weighted by elongation. */
@@ -55,26 +63,15 @@ function getTextAngle(lines) {
 }
 
 function getTextBounds(lines, homography) {
-  const ends = lines.flatMap(({ x, y, angle, length }) =>
-    [-length / 2, length / 2].map(offset =>
-      transformPoint(homography, {
-        x: x + offset * Math.cos(angle),
-        y: y + offset * Math.sin(angle),
-      }),
-    ),
-  );
+  const ends = lines.flatMap(line => line.ends.map(end => transformPoint(homography, end)));
   return getBoundingBox(ends.map(({ x, y }) => ({ left: x, top: y, right: x, bottom: y })));
 }
 
 /**
- * Finds the printed area of `image`. Returns null when there is almost no text; otherwise
- * `toImage`, the homography from rectified coordinates, with the text's `bounds` and `lineHeight`
- * in those coordinates. The rectified text may still be upside down.
+ * Returns `toImage`, the homography from rectified coordinates in which `lines` are level, with
+ * their `bounds` and `lineHeight` in those coordinates.
  */
-export async function locatePage(detector, image, surveyArea) {
-  const lines = await surveyText(detector, image, surveyArea);
-  if (lines.length < MIN_REGION_COUNT) return null;
-
+async function locateText(image, lines) {
   const angle = getTextAngle(lines);
   const lineHeight = median(lines.map(line => line.height));
   const levelBounds = expandBox(getTextBounds(lines, createRotation(-angle)), 1.5 * lineHeight);
@@ -100,10 +97,10 @@ export async function locatePage(detector, image, surveyArea) {
 }
 
 /**
- * Renders the area that `locatePage` found so that a line is about `lineHeight` pixels high.
+ * Renders the area that `locateText` found so that a line is about `lineHeight` pixels high.
  * Returns that image with `toImage`, the homography from its pixels to those of `image`.
  */
-export async function rectifyPage(image, location, lineHeight) {
+async function rectifyPage(image, location, lineHeight) {
   const { bounds } = location;
   const scale = Math.min(
     lineHeight / location.lineHeight,
@@ -124,4 +121,32 @@ export async function rectifyPage(image, location, lineHeight) {
     roundToDetectorSize(getHeight(bounds) * scale),
   );
   return { ...page, toImage };
+}
+
+/** Rectifies the text of a survey or of an earlier page, and detects it again. */
+async function refinePage(detector, image, { regions, toImage }, lineHeight) {
+  if (regions.length < MIN_REGION_COUNT) return null;
+  const location = await locateText(
+    image,
+    regions.map(region => toImageLine(region, toImage)),
+  );
+  const page = await rectifyPage(image, location, lineHeight);
+  return { ...page, regions: await detector.detectRegions(page) };
+}
+
+/**
+ * Finds the printed area of `image`, or null when it has almost no text. The page is a grey image
+ * with level rows, which may be upside down, its text `regions`, and the homography `toImage`.
+ */
+export async function findPage(detector, image, { surveyArea, lineHeight }) {
+  const survey = await surveyImage(detector, image, surveyArea);
+  const page = await refinePage(detector, image, survey, lineHeight);
+  if (!page) return null;
+
+  // A survey of very small print takes whole columns for lines, and so misjudges angle and size.
+  const isSideways = sum(page.regions.map(getHeight)) > sum(page.regions.map(getWidth));
+  const actualHeight = median(page.regions.map(region => region.thickness + 2 * region.margin));
+  return isSideways || actualHeight < MIN_LINE_HEIGHT_RATIO * lineHeight
+    ? refinePage(detector, image, page, lineHeight)
+    : page;
 }

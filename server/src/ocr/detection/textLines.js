@@ -58,11 +58,10 @@ function limitTotalLength(lines) {
 }
 
 /**
- * Finds the lines of text on a rectified page. Each is a box with `cellLeft` and `cellRight`, the
+ * Turns the regions of a page into lines. Each is a box with `cellLeft` and `cellRight`, the
  * nearest vertical rule on either side, which is infinite where there is none.
  */
-export async function findTextLines(detector, page) {
-  const regions = await detector.detectRegions(page);
-  const boxes = mergeTouchingBoxes(regions.slice(0, MAX_REGION_COUNT).map(toLineBox));
+export function findTextLines(page) {
+  const boxes = mergeTouchingBoxes(page.regions.slice(0, MAX_REGION_COUNT).map(toLineBox));
   return limitTotalLength(boxes.flatMap(box => splitIntoCells(page, box)));
 }

@@ -26,24 +26,21 @@ function getAllowedEditCount(term) {
   return Math.min(2, Math.floor(term.length / 7));
 }
 
-/** Returns the role that the nearest terms share, or 'unreadable' when they disagree. */
-function findSimilarRole(text, isPlausibleTerm) {
+/** Lists the roles of the terms that are nearest to `text`, within a few edits. */
+function listSimilarRoles(text) {
   const label = normalizeLabel(text);
   const matches = [...termRoles]
     .filter(([term]) => Math.abs(term.length - label.length) <= 2)
     .map(([term, role]) => ({ term, role, editCount: distance(label, term) }))
-    .filter(({ term, editCount }) => editCount <= getAllowedEditCount(term))
-    .filter(({ term, editCount }) => isPlausibleTerm(term.length - label.length === editCount));
+    .filter(({ term, editCount }) => editCount <= getAllowedEditCount(term));
   const fewestEdits = Math.min(...matches.map(match => match.editCount));
-  const roles = new Set(
-    matches.filter(match => match.editCount === fewestEdits).map(match => match.role),
-  );
-  return roles.size > 1 ? 'unreadable' : [...roles][0];
+  const nearest = matches.filter(match => match.editCount === fewestEdits);
+  return [...new Set(nearest.map(match => match.role))];
 }
 
 /**
  * Returns the vocabulary role of a phrase; otherwise 'unknown' for a clearly read label that the
- * vocabulary lacks, or 'unreadable' for one that could be a misreading of anything.
+ * vocabulary lacks, or 'unreadable' for one that could be a misreading.
  */
 export function classifyLabel(phrase) {
   const { text } = phrase;
@@ -52,14 +49,20 @@ export function classifyLabel(phrase) {
 
   const bareText = text.replace(/\(.*/, '').replace(/[\d\s]+$/, '');
   const literalRole = findKeywordRole(text) ?? findTermRole(bareText);
-  if (literalRole === 'cumulative') return literalRole;
-  if (!hasReliableLetters(phrase))
-    return findSimilarRole(bareText, () => true) ?? literalRole ?? 'unreadable';
+  if (['cumulative', 'incentive'].includes(literalRole)) return literalRole;
 
-  // One clearly read kanji makes another word (業務給, 業績給), so only omissions are tolerated.
-  const isPlausibleTerm = hasOnlyOmissions => hasOnlyOmissions || !isJapanese(text);
-  const fallbackRole = normalizeLabel(text).length > 1 ? 'unknown' : 'unreadable';
-  return literalRole ?? findSimilarRole(bareText, isPlausibleTerm) ?? fallbackRole;
+  const similarRoles = listSimilarRoles(bareText);
+  const similarRole = similarRoles.length > 1 ? 'unreadable' : similarRoles[0];
+  if (!hasReliableLetters(phrase) || text.length === 1)
+    return similarRole ?? literalRole ?? 'unreadable';
+  if (!isJapanese(text)) return literalRole ?? similarRole ?? 'unknown';
+
+  // One kanji makes another word, so a clear reading is not corrected. It is not trusted either
+  // where a misreading would count an incentive as an allowance.
+  const role = literalRole ?? 'unknown';
+  return ['allowance', 'unknown'].includes(role) && similarRoles.includes('incentive')
+    ? 'unreadable'
+    : role;
 }
 
 /** Whether a phrase was read so well that a second reading would not change its `role`. */

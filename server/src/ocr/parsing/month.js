@@ -2,11 +2,14 @@ import { getHeight } from '../boxes.js';
 import { getSoleValue, minBy } from '../statistics.js';
 import { hasReliableDigits } from './confidence.js';
 import { describeDates } from './datePurposes.js';
-import { findDates } from './dates.js';
+import { findDates, maskSpan } from './dates.js';
+import { hasPayslipTitle } from './documentKind.js';
 import { createKeywordMatcher, isJapanese, vocabulary } from './vocabulary.js';
 
 const MAX_PERIOD_DAYS = 35;
 const MAX_MONTHS_APART = 2;
+const TITLE_FRAGMENT = /(?<![当今前先翌ヶかカ])月 ?[分度]|(?:^|支給|年.{0,3})月$|令和/;
+const YEAR_FRAGMENT = /R\d|(?<!\d)20\d\d(?!\d)/;
 const UNREAD_MONTH = { value: null, isConfirmed: false };
 
 const hasDayFirstHint = createKeywordMatcher(vocabulary.dateOrders.dayFirst);
@@ -90,11 +93,13 @@ function rankDates(dates) {
 
 /** Whether the slip shows a stronger source of its month than `source` that could not be read. */
 function hasUnreadSource(source, dates, segments) {
-  const hasUnreadTitle = segments.some(
-    ({ text }) =>
-      /(?<![当今前先翌])月 ?[分度]|(?:^|支給|年)月$/.test(text) &&
-      !findDates(text).some(date => date.hasTitleSuffix),
-  );
+  const hasUnreadTitle = segments.some(({ text }) => {
+    const rest = findDates(text).reduce(
+      (masked, { start, end }) => maskSpan(masked, start, end),
+      text,
+    );
+    return TITLE_FRAGMENT.test(rest) || (hasPayslipTitle(text) && YEAR_FRAGMENT.test(rest));
+  });
   const hasUnreadPeriodEnd =
     source.purpose !== 'periodEnd' &&
     dates.some(date => date.purpose === 'periodStart' && areNearInTime(date, source));

@@ -13,9 +13,9 @@ function isSplitNumber(left, right) {
 }
 
 function isContinuousText(left, right) {
-  // A preprinted form leaves wide blanks in 令和　8　年　5　月分.
+  // A preprinted form leaves wide blanks in "令和 8 年 5 月分".
   const areDateParts =
-    /(?:和|\d ?[年月]|^[年月])\|\d\d?(?![\d.,])|\d\|[年月日](?![額間数給])|令\|和|月\|[分度]/.test(
+    /(?:和|\d ?[年月]|^[年月])\|\d\d?(?![\d.,])|(?<![\d.,])\d+\|[年月日](?![額間数給])|令\|和|月\|[分度]/.test(
       `${left.text}|${right.text}`,
     );
   if (areDateParts) return getGapX(left, right) < MAX_DATE_PART_GAP;

@@ -2,7 +2,8 @@ import { getCenterX, getWidth } from '../boxes.js';
 import { FRAME_WIDTH } from './recognitionModel.js';
 
 // The stock head has no class for these, or rarely reads them.
-const NEEDS_JAPANESE_HEAD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}〓▲△£€₹]/u;
+const JAPANESE_HEAD_ONLY = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}▲△£€₹]/u;
+const MIN_SCRIPT_CONFIDENCE = 0.7;
 const DISPUTED_CONFIDENCE = 0.6;
 
 function joinCharacters(characters) {
@@ -21,16 +22,25 @@ function joinCharacters(characters) {
 
 const getDigits = ({ text }) => text.replace(/\D/g, '');
 
+function needsJapaneseHead(japaneseCharacters, stockText) {
+  if (!/^[ -~¥]+$/.test(stockText)) return true;
+  const characters = japaneseCharacters.filter(({ text }) => text !== ' ');
+  // A serifed I is also エ, so a Latin word with as many letters is the better reading.
+  const isLatinWord =
+    /[A-Za-z]{3}/.test(stockText) && stockText.replaceAll(' ', '').length >= characters.length;
+  return (
+    !isLatinWord &&
+    characters.some(
+      ({ text, confidence }) => JAPANESE_HEAD_ONLY.test(text) && confidence > MIN_SCRIPT_CONFIDENCE,
+    )
+  );
+}
+
 /** Takes Latin text and plain numbers from the stock head, which was trained on photographs. */
 function chooseReading(japaneseCharacters, stockCharacters) {
   const japanese = joinCharacters(japaneseCharacters);
   const stock = joinCharacters(stockCharacters);
-  const isJapanese =
-    !/^[ -~¥]+$/.test(stock.text) ||
-    japaneseCharacters.some(
-      ({ text, confidence }) => NEEDS_JAPANESE_HEAD.test(text) && confidence > 0.7,
-    );
-  const preferred = isJapanese ? japanese : stock;
+  const preferred = needsJapaneseHead(japaneseCharacters, stock.text) ? japanese : stock;
   if (getDigits(preferred) === '' || getDigits(japanese) === getDigits(stock)) return preferred;
 
   const hasLetterInNumber = /\d[.,]?[A-Za-z]+[.,]?\d+[.,]/.test(stock.text);

@@ -130,7 +130,7 @@ export const englishLayouts = {
     width: 780,
     style: `th { background: #eee; text-align: right } th:first-child { text-align: left; width: 34% } td { border-bottom: 1px solid #ddd } table { table-layout: fixed }`,
     render: slip => `
-      <h1>Pay Advice</h1><p>Example Trading Pty Ltd　ABN 00 123 456 789</p>
+      <h1>Pay Advice</h1><p>Example Trading Pty Ltd&emsp;ABN 00 123 456 789</p>
       <p>Pay Period: ${formatLongDate(slip.getDate(1), 'en-AU')} to ${formatLongDate(slip.getDate(0, 1), 'en-AU')}<br>Payment Date: ${formatLongDate(slip.getDate(2, 1), 'en-AU')}</p>
       ${renderColumns(`<b>Total Earnings: $${formatDecimal(slip.gross)}</b>`, `<b>Net Pay: $${formatDecimal(slip.net)}</b>`)}<br>
       ${renderTable([renderHeaders('SALARY & WAGES', 'UNITS', 'RATE', 'THIS PAY', 'YTD'), ...inCurrency('$', [...listHourlyEarnings(slip), ['TOTAL', '', '', slip.gross, slip.yearToDate.gross]])])}

@@ -69,7 +69,7 @@ export const heldOutLayouts = {
           lines: formatLines(lines, amount => `${formatYen(amount)}円`),
         });
       return `
-        <h1>＜　${slip.year}年${slip.month}月　＞</h1>
+        <h1>＜&emsp;${slip.year}年${slip.month}月&emsp;＞</h1>
         ${renderTiles([
           ['振込額', slip.net],
           ['額面', slip.gross],
@@ -90,7 +90,7 @@ export const heldOutLayouts = {
             : line,
         );
       return `
-        <h1>賃金支払明細書</h1><p>${slip.year}.${String(slip.month).padStart(2, '0')} 分　　社員No. ${slip.employeeNumber}</p>
+        <h1>賃金支払明細書</h1><p>${slip.year}.${String(slip.month).padStart(2, '0')} 分&emsp;&emsp;社員No. ${slip.employeeNumber}</p>
         ${renderTable([
           ...toSection('勤怠', ATTENDANCE.slice(0, 3)),
           ...toSection('支給の部', [...slip.earnings, ['計', slip.gross]]),
@@ -104,7 +104,7 @@ export const heldOutLayouts = {
     width: 980,
     style: `td, th { border: 1px solid #333 } th { text-align-last: justify; background: #345; color: white; padding: 3px 10px } .side { width: 40px }`,
     render: slip => `
-      <h1 style="letter-spacing: 0.3em">令和 ${slip.year - 2018} 年 ${slip.month} 月分　給与明細書</h1>
+      <h1 style="letter-spacing: 0.3em">令和 ${slip.year - 2018} 年 ${slip.month} 月分&emsp;給与明細書</h1>
       ${renderGrid({ heading: '勤怠', columnCount: 7, lines: ATTENDANCE })}
       ${renderGrid({ heading: '支給', columnCount: 7, lines: inYen(slip.earnings) })}
       ${renderGrid({ heading: '控除', columnCount: 7, lines: inYen(slip.deductions) })}

@@ -25,8 +25,8 @@ export const japaneseLayouts = {
     width: 1080,
     style: `td, th { border: 1px solid #357; font-size: 12px; padding: 2px 4px } th { background: #dde8f4 } .side { width: 14px }`,
     render: slip => `
-      <h1>給与支給明細書　${slip.year}年${slip.month}月度</h1>
-      <p>社員番号 ${slip.employeeNumber}　第二営業部　入社 2019年4月　支給日 ${formatLongDate(slip.getDate(10, 1), 'ja-JP')}</p>
+      <h1>給与支給明細書&emsp;${slip.year}年${slip.month}月度</h1>
+      <p>社員番号 ${slip.employeeNumber}&emsp;第二営業部&emsp;入社 2019年4月&emsp;支給日 ${formatLongDate(slip.getDate(10, 1), 'ja-JP')}</p>
       ${renderGrid({
         heading: '支給',
         columnCount: 10,
@@ -73,7 +73,7 @@ export const japaneseLayouts = {
     style: `td, th { border: 1px solid #444; padding: 5px 14px } .label, th { text-align-last: justify } table { table-layout: fixed }`,
     render: slip => `
       <h1 style="text-align: center; letter-spacing: 0.8em">給料明細書</h1>
-      <p>${toFullWidth(`令和${slip.year - 2018}年${slip.month}月分`)}　（自 ${formatEraDate(slip.getDate(21, -1))}　至 ${formatEraDate(slip.getDate(20))}）</p>
+      <p>${toFullWidth(`令和${slip.year - 2018}年${slip.month}月分`)}&emsp;（自 ${formatEraDate(slip.getDate(21, -1))}&emsp;至 ${formatEraDate(slip.getDate(20))}）</p>
       ${renderTable([
         renderHeaders('支給項目', '金額', '控除項目', '金額'),
         ...formatLines(
@@ -103,7 +103,7 @@ export const japaneseLayouts = {
     style: `th { text-align: right; font-size: 12px; color: #555 } td { padding-bottom: 12px } h2 { border-bottom: 2px solid #333 }`,
     render: slip => `
       <h1>給与明細</h1>
-      <p>計算期間：${formatDate(slip.getDate(16, -1), 'ja-JP')}～${formatDate(slip.getDate(15), 'ja-JP')}　　支給日：${formatDate(slip.getDate(5, 1), 'ja-JP')}</p>
+      <p>計算期間：${formatDate(slip.getDate(16, -1), 'ja-JP')}～${formatDate(slip.getDate(15), 'ja-JP')}&emsp;&emsp;支給日：${formatDate(slip.getDate(5, 1), 'ja-JP')}</p>
       <h2>支給</h2>${renderGrid({ columnCount: 6, lines: inYen(slip.earnings), totals: inYen([['支給総額', slip.gross]]) })}
       <h2>控除</h2>${renderGrid({ columnCount: 6, lines: inYen(slip.deductions) })}
       <h2>お振込</h2>${renderGrid({ columnCount: 6, lines: inYen([['銀行振込額', slip.net]]) })}`,
@@ -146,7 +146,7 @@ export const japaneseLayouts = {
         label.length > 4 ? `${label.slice(0, -3)}<br>${label.slice(-3)}` : label;
       const toCells = lines => inYen(lines.map(([label, amount]) => [wrapLabel(label), amount]));
       return `
-        <p>給与明細　No.${slip.employeeNumber}　${formatEraDate(slip.getDate(25))}支給</p>
+        <p>給与明細&emsp;No.${slip.employeeNumber}&emsp;${formatEraDate(slip.getDate(25))}支給</p>
         ${renderGrid({
           columnCount: 12,
           lines: toCells(slip.earnings),

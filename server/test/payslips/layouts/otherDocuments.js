@@ -93,7 +93,7 @@ export const otherDocumentLayouts = {
     width: 860,
     style: RULED,
     render: slip => `
-      <h1>令和${slip.year - 2018}年分　給与所得の源泉徴収票</h1>
+      <h1>令和${slip.year - 2018}年分&emsp;給与所得の源泉徴収票</h1>
       ${renderGrid({
         columnCount: 4,
         lines: formatLines(
