@@ -52,9 +52,9 @@ body {
   overflow: hidden;
 }
 
-/* Sheets are mounted outside #root. */
-[role='dialog'] {
-  width: 100%;
-  max-width: 430px;
-  margin: 0 auto !important;
+/* On the phone a covered screen keeps its layout. Under `display: none` its rows would measure 0,
+   and a virtualised list would render all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
 import { closeCameraStream, openCameraStream } from '../services/cameraStream';
+import { attachImageUri } from '../services/photos';
 
 const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
@@ -9,7 +10,7 @@ async function captureFrame(video) {
   const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
   canvas.getContext('2d').drawImage(video, 0, 0);
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
-  return new File([blob], 'photo.jpg', { type: blob.type });
+  return attachImageUri(new File([blob], 'photo.jpg', { type: blob.type }));
 }
 
 export function Camera({ ref, isActive, onError, style }) {

@@ -1,4 +1,4 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSelector } from '@reduxjs/toolkit';
 
 /**
  * Creates the slice of a stored collection, whose state is `{ [id]: record }`. It has the actions
@@ -6,21 +6,23 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
  * particular order) and `selectById`.
  */
 export function createCollectionSlice(name) {
-  const slice = createSlice({
-    name,
-    initialState: {},
-    reducers: {
-      saved(state, { payload: record }) {
-        state[record.id] = record;
-      },
-      removed(state, { payload: id }) {
-        delete state[id];
-      },
-    },
-  });
+  const saved = createAction(`${name}/saved`);
+  const removed = createAction(`${name}/removed`);
+
+  // Not createSlice, whose Immer would deep-freeze every record during the first save.
+  function reducer(state = {}, action) {
+    if (saved.match(action)) return { ...state, [action.payload.id]: action.payload };
+    if (!removed.match(action)) return state;
+    const remainingRecords = { ...state };
+    delete remainingRecords[action.payload];
+    return remainingRecords;
+  }
+
   const selectEntities = state => state[name];
   return {
-    ...slice,
+    reducerPath: name,
+    reducer,
+    actions: { saved, removed },
     selectors: {
       selectEntities,
       selectAll: createSelector([selectEntities], entities => Object.values(entities)),

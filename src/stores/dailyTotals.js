@@ -1,19 +1,27 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createNextState } from '@reduxjs/toolkit';
 import { accumulateRound, accumulateSession } from '../domain/dailyTotals';
 import { logChanged } from './persistence/actions';
 
 const ACCUMULATORS = { sessions: accumulateSession, rounds: accumulateRound };
 
-export const dailyTotalsSlice = createSlice({
-  name: 'dailyTotals',
-  initialState: {},
-  reducers: {},
-  extraReducers: builder => {
-    builder.addCase(logChanged, (state, { payload: { table, removed, added } }) => {
-      removed.forEach(record => ACCUMULATORS[table](state, record, -1));
-      added.forEach(record => ACCUMULATORS[table](state, record, 1));
-    });
-  },
-});
+function reducer(state = {}, action) {
+  if (!logChanged.match(action)) return state;
+  const { table, removed, added } = action.payload;
+
+  // Only the changed dates go through Immer, which would otherwise deep-freeze years of totals.
+  const otherDays = { ...state };
+  const changedDays = {};
+  for (const { date } of [...removed, ...added]) {
+    changedDays[date] = state[date];
+    delete otherDays[date];
+  }
+  const updatedDays = createNextState(changedDays, draft => {
+    removed.forEach(record => ACCUMULATORS[table](draft, record, -1));
+    added.forEach(record => ACCUMULATORS[table](draft, record, 1));
+  });
+  return Object.assign(otherDays, updatedDays);
+}
+
+export const dailyTotalsSlice = { reducerPath: 'dailyTotals', reducer };
 
 export const selectDailyTotals = state => state.dailyTotals;
