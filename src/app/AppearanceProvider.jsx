@@ -1,10 +1,9 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { ThemeContext, THEMES } from '../design-system';
 import { subscribeToAppState } from '../hooks/useIsForeground';
 import { useServices } from '../hooks/useServices';
-import { createI18n, resolveLanguage } from '../i18n';
+import { createLocales, LocaleContext, resolveLanguage } from '../i18n';
 
 /** Provides the language and the theme. A setting of 'system' follows the device. */
 export function AppearanceProvider({ languageSetting, themeSetting, children }) {
@@ -13,18 +12,18 @@ export function AppearanceProvider({ languageSetting, themeSetting, children }) 
   const language = useSyncExternalStore(subscribeToAppState, () =>
     resolveLanguage(languageSetting, locale.getLanguageCodes()),
   );
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const locales = useMemo(() => createLocales(language), [language]);
 
   const systemTheme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
   const theme = themeSetting === 'system' ? systemTheme : THEMES[themeSetting];
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <LocaleContext value={locales}>
       <ThemeContext value={theme}>
         <StatusBar barStyle={theme === THEMES.dark ? 'light-content' : 'dark-content'} />
         <View style={[styles.root, { backgroundColor: theme.colors.page }]}>{children}</View>
       </ThemeContext>
-    </I18nextProvider>
+    </LocaleContext>
   );
 }
 

@@ -9,7 +9,7 @@ export function ArticleSection({ heading, paragraphs = [], children }) {
         {heading}
       </Typography>
       {paragraphs.map(paragraph => (
-        <Typography key={paragraph} variant="reading" style={styles.paragraph}>
+        <Typography key={paragraph} variant="prose">
           {paragraph}
         </Typography>
       ))}
@@ -20,5 +20,4 @@ export function ArticleSection({ heading, paragraphs = [], children }) {
 
 const styles = StyleSheet.create({
   section: { paddingTop: spacing.md },
-  paragraph: { lineHeight: spacing.xl + spacing.xs },
 });

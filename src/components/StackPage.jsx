@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, IconAction, Row, sizes, spacing, Typography } from '../design-system';
+import {
+  createStyles,
+  DeferredContent,
+  IconAction,
+  Row,
+  sizes,
+  spacing,
+  Typography,
+} from '../design-system';
 import { useLocale } from '../i18n';
 import { PageScrollView } from './PageScrollView';
 
@@ -55,19 +63,21 @@ export function StackPage({
         </View>
         <View style={styles.headerAction}>{headerAction}</View>
       </Row>
-      <View style={styles.fill}>
-        {isScrollable ? (
-          <PageScrollView ref={scrollRef} hasFloatingButton={Boolean(floatingButton)}>
-            {children}
-          </PageScrollView>
-        ) : (
-          children
-        )}
-        {floatingButton}
-      </View>
-      <View style={[Boolean(footer) && styles.footerBar, { paddingBottom: insets.bottom }]}>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+      <DeferredContent>
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <PageScrollView ref={scrollRef} hasFloatingButton={Boolean(floatingButton)}>
+              {children}
+            </PageScrollView>
+          ) : (
+            children
+          )}
+          {floatingButton}
+        </View>
+        <View style={[Boolean(footer) && styles.footerBar, { paddingBottom: insets.bottom }]}>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </DeferredContent>
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, Row, spacing, Stack, Typography } from '../design-system';
+import { createStyles, DeferredContent, Row, spacing, Stack, Typography } from '../design-system';
 import { PageScrollView } from './PageScrollView';
 
 /** The frame of a tab's root screen: a large title under a caption, then scrolling content. */
@@ -19,7 +19,7 @@ export function TabPage({ caption, title, headerAction, floatingButton, children
           </Stack>
           {headerAction}
         </Row>
-        {children}
+        <DeferredContent>{children}</DeferredContent>
       </PageScrollView>
       {floatingButton}
     </View>

@@ -32,12 +32,12 @@ export const ROUTES = {
   salesSkill: 'SalesSkill',
   salesOs: 'SalesOs',
 
-  goals: 'Goals',
+  goals: 'Goals', // { status? }
   goalEditor: 'GoalEditor', // { goalId? }
   weeklyReview: 'WeeklyReview',
   pastReviews: 'PastReviews',
   progress: 'Progress',
-  studyLog: 'StudyLog',
+  studyLog: 'StudyLog', // { month? }
   sessionEditor: 'SessionEditor', // { session? }
   reminders: 'Reminders',
 

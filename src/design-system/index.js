@@ -5,6 +5,7 @@ export { LineChart } from './charts/LineChart';
 export { Button } from './components/Button';
 export { Card } from './components/Card';
 export { ChoiceCard } from './components/ChoiceCard';
+export { DeferredContent } from './components/DeferredContent';
 export { DialogSheet } from './components/DialogSheet';
 export { Disclosure } from './components/Disclosure';
 export { EmptyView } from './components/EmptyView';

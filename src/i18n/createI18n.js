@@ -5,6 +5,7 @@ import ja from './ja';
 const RESOURCES = { en, ja };
 
 export const LANGUAGES = Object.keys(RESOURCES);
+export const NAMESPACES = Object.keys(en);
 
 /** Resolves the language setting ('system', 'en' or 'ja') against the device's preferences. */
 export function resolveLanguage(languageSetting, deviceLanguageCodes) {

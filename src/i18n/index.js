@@ -1,2 +1,2 @@
 export { createI18n, LANGUAGES, resolveLanguage } from './createI18n';
-export { useLocale } from './useLocale';
+export { createLocales, LocaleContext, useLocale } from './useLocale';

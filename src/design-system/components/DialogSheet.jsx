@@ -6,6 +6,7 @@ import { radius, spacing } from '../tokens/layout';
 import { motion } from '../tokens/motion';
 import { useAnnouncement } from '../useAnnouncement';
 import { Button } from './Button';
+import { DeferredContent } from './DeferredContent';
 import { Stack } from './Stack';
 import { Typography } from './Typography';
 
@@ -34,33 +35,39 @@ export function DialogSheet({ title, message, actions, cancelLabel, onClose }) {
       style={StyleSheet.absoluteFill}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.scrim} />
-      <BottomSheet
-        enablePanDownToClose
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION}
-        backgroundComponent={null}
-        handleComponent={null}
-        onClose={dismiss}
-      >
-        <BottomSheetView style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <ScrollView bounces={false} style={{ maxHeight }} contentContainerStyle={styles.content}>
-            <Stack gap="sm">
-              <Typography variant="heading" role="heading">
-                {title}
-              </Typography>
-              {Boolean(message) && <Typography color="muted">{message}</Typography>}
-            </Stack>
-            <Stack gap="sm">
-              {actions.map(({ value, ...buttonProps }) => (
-                <Button key={String(value)} onPress={() => onClose(value)} {...buttonProps} />
-              ))}
-              <Button kind="outline" label={cancelLabel} onPress={dismiss} />
-            </Stack>
-          </ScrollView>
-        </BottomSheetView>
-      </BottomSheet>
+      <DeferredContent>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          backgroundComponent={null}
+          handleComponent={null}
+          onClose={dismiss}
+        >
+          <BottomSheetView style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+            <ScrollView
+              bounces={false}
+              style={{ maxHeight }}
+              contentContainerStyle={styles.content}
+            >
+              <Stack gap="sm">
+                <Typography variant="heading" role="heading">
+                  {title}
+                </Typography>
+                {Boolean(message) && <Typography color="muted">{message}</Typography>}
+              </Stack>
+              <Stack gap="sm">
+                {actions.map(({ value, ...buttonProps }) => (
+                  <Button key={String(value)} onPress={() => onClose(value)} {...buttonProps} />
+                ))}
+                <Button kind="outline" label={cancelLabel} onPress={dismiss} />
+              </Stack>
+            </ScrollView>
+          </BottomSheetView>
+        </BottomSheet>
+      </DeferredContent>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '../Icon';
 import { sizes, spacing } from '../tokens/layout';
 import { motion } from '../tokens/motion';
+import { DeferredContent } from './DeferredContent';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -32,12 +33,14 @@ export function Disclosure({ label, children }) {
       </Touchable>
       <Animated.View style={[styles.clip, expansion]}>
         {isExpanded && (
-          <View
-            style={styles.content}
-            onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
-          >
-            {children}
-          </View>
+          <DeferredContent>
+            <View
+              style={styles.content}
+              onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
+            >
+              {children}
+            </View>
+          </DeferredContent>
         )}
       </Animated.View>
     </View>

@@ -17,6 +17,7 @@ export const TEXT_VARIANTS = {
   spokenStrong: { font: 'strong', fontSize: 18, lineHeight: 28, maxScale: 2 },
   subheading: { font: 'strong', fontSize: 16, lineHeight: 24, maxScale: 2 },
   reading: { font: 'regular', fontSize: 16, lineHeight: 24, maxScale: 2 },
+  prose: { font: 'regular', fontSize: 16, lineHeight: 28, maxScale: 2 },
   body: { font: 'regular', fontSize: 14, lineHeight: 21, maxScale: 2 },
   label: { font: 'strong', fontSize: 14, lineHeight: 21, maxScale: 2 },
   caption: { font: 'regular', fontSize: 12, lineHeight: 17, maxScale: 2 },

@@ -1,5 +1,5 @@
-import { useSelector } from 'react-redux';
 import { listStepCards } from '../../content/steps';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useToday } from '../../hooks/useToday';
 import { useLocale } from '../../i18n';
 import { selectProducts } from '../../stores/products';
@@ -11,10 +11,10 @@ import { selectCourse } from '../../stores/settings';
 export function useDrillSummaries() {
   const { t, language } = useLocale('learn');
   const today = useToday();
-  const course = useSelector(selectCourse);
-  const dueCount = useSelector(state => selectDueReplyCount(state, today));
-  const queuedCount = useSelector(state => selectQueuedItemIds(state).length);
-  const productCount = useSelector(
+  const course = useFocusedSelector(selectCourse);
+  const dueCount = useFocusedSelector(state => selectDueReplyCount(state, today));
+  const queuedCount = useFocusedSelector(state => selectQueuedItemIds(state).length);
+  const productCount = useFocusedSelector(
     state => selectProducts(state).filter(product => product.currentWeek !== 'done').length,
   );
   const summarize = (skillId, count) =>

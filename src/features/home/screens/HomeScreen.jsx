@@ -1,5 +1,4 @@
 import { CourseSwitch } from '../../../components/CourseSwitch';
-import { DeferredContent } from '../../../components/DeferredContent';
 import { ROUTES } from '../../../components/routes';
 import { TabPage } from '../../../components/TabPage';
 import { FloatingButton, MenuCard, MenuItem } from '../../../design-system';
@@ -38,11 +37,9 @@ export function HomeScreen({ navigation }) {
         />
       </MenuCard>
       <StudyTime today={today} />
-      <DeferredContent>
-        <ActiveGoals today={today} />
-        <ClosedGoals today={today} />
-        <WeeklyReviewCard today={today} />
-      </DeferredContent>
+      <ActiveGoals today={today} />
+      <ClosedGoals today={today} />
+      <WeeklyReviewCard today={today} />
     </TabPage>
   );
 }

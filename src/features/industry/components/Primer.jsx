@@ -1,25 +1,20 @@
 import { ArticleSection } from '../../../components/ArticleSection';
 import { Callout } from '../../../components/Callout';
 import { Stack, Typography } from '../../../design-system';
-import { useProgressiveItems } from '../../../hooks/useProgressiveItems';
 import { useLocale } from '../../../i18n';
 import { FirstQuestions } from './FirstQuestions';
 import { Glossary } from './Glossary';
 
 const PROSE_SECTIONS = ['buyers', 'moneyFlow', 'pains', 'calendar'];
-const INITIAL_SECTION_COUNT = 2;
 
 export function Primer({ book }) {
   const { t } = useLocale('industry');
   const { primer, tagline } = book.industry;
-  const sections = useProgressiveItems(
-    [
-      ...PROSE_SECTIONS.map(name => ({ name, paragraphs: [primer[name]] })),
-      { name: 'terms', children: <Glossary terms={primer.terms} /> },
-      { name: 'firstQuestions', children: <FirstQuestions questions={primer.firstQuestions} /> },
-    ],
-    INITIAL_SECTION_COUNT,
-  );
+  const sections = [
+    ...PROSE_SECTIONS.map(name => ({ name, paragraphs: [primer[name]] })),
+    { name: 'terms', children: <Glossary terms={primer.terms} /> },
+    { name: 'firstQuestions', children: <FirstQuestions questions={primer.firstQuestions} /> },
+  ];
   return (
     <>
       <Stack gap="xs">

@@ -5,12 +5,9 @@ import { ROUTES } from '../../../components/routes';
 import { StackPage } from '../../../components/StackPage';
 import { listIndustries, listQuizItems } from '../../../content/industries';
 import { Button, EmptyView, Typography } from '../../../design-system';
-import { useProgressiveItems } from '../../../hooks/useProgressiveItems';
 import { useLocale } from '../../../i18n';
 import { selectQueuedItemIds } from '../../../stores/quizResults';
 import { QueuedItemCard } from '../components/QueuedItemCard';
-
-const INITIAL_CARD_COUNT = 2;
 
 const renderItem = ({ item }) => <QueuedItemCard item={item} />;
 
@@ -26,7 +23,6 @@ export function ReviewQueueScreen({ navigation }) {
   const { t, language } = useLocale('industry');
   const itemIds = useSelector(selectQueuedItemIds);
   const items = useMemo(() => listItemsWithIndustry(language, itemIds), [language, itemIds]);
-  const renderedItems = useProgressiveItems(items, INITIAL_CARD_COUNT);
   const title = t('common:screen.reviewQueue');
 
   if (items.length === 0) {
@@ -55,7 +51,7 @@ export function ReviewQueueScreen({ navigation }) {
       isScrollable={false}
     >
       <PageList
-        data={renderedItems}
+        data={items}
         renderItem={renderItem}
         ListHeaderComponent={<Typography color="muted">{t('queue.introduction')}</Typography>}
       />

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import { LabelledMeter } from '../../../components/LabelledMeter';
 import { ROUTES } from '../../../components/routes';
-import { Card, Icon, IconTile, Meter, Row, Stack, Typography } from '../../../design-system';
+import { Card, Icon, IconTile, Row, Stack, Typography } from '../../../design-system';
 import { PHASES } from '../../../domain/catalog';
 import { useLocale } from '../../../i18n';
 import { selectCompleteFlowCount } from '../../../stores/replies';
@@ -27,14 +28,7 @@ export function SituationCard() {
         </Stack>
         <Icon name="next" color="faint" />
       </Row>
-      <Row>
-        <Stack fill>
-          <Meter ratio={completeCount / PHASES.length} />
-        </Stack>
-        <Typography variant="tag" color="accent">
-          {progressText}
-        </Typography>
-      </Row>
+      <LabelledMeter ratio={completeCount / PHASES.length} label={progressText} />
     </Card>
   );
 }

@@ -4,18 +4,14 @@ import { PageScrollView } from '../../../components/PageScrollView';
 import { StackPage } from '../../../components/StackPage';
 import { listMindsetPillars } from '../../../content/mindset';
 import { SegmentedControl, spacing } from '../../../design-system';
-import { useProgressiveItems } from '../../../hooks/useProgressiveItems';
 import { useLocale } from '../../../i18n';
 import { MindsetCard } from '../components/MindsetCard';
-
-const INITIAL_CARD_COUNT = 2;
 
 export function MindsetScreen() {
   const { t, language } = useLocale('mindset');
   const pillars = listMindsetPillars(language);
   const [pillarIndex, setPillarIndex] = useState(0);
   const { cards } = pillars[pillarIndex];
-  const renderedCards = useProgressiveItems(cards, INITIAL_CARD_COUNT);
   return (
     <StackPage title={t('common:screen.mindset')} isScrollable={false}>
       <View style={styles.pillarSwitch}>
@@ -27,7 +23,7 @@ export function MindsetScreen() {
         />
       </View>
       <PageScrollView key={pillarIndex}>
-        {renderedCards.map((card, index) => (
+        {cards.map((card, index) => (
           <MindsetCard key={card.id} card={card} position={index + 1} total={cards.length} />
         ))}
       </PageScrollView>

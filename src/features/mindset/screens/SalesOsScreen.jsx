@@ -2,22 +2,18 @@ import { ArticleSection } from '../../../components/ArticleSection';
 import { StackPage } from '../../../components/StackPage';
 import { getTheoryPages } from '../../../content/theory';
 import { Typography } from '../../../design-system';
-import { useProgressiveItems } from '../../../hooks/useProgressiveItems';
 import { useLocale } from '../../../i18n';
 import { LayerDiagram } from '../components/LayerDiagram';
 import { LayerSection } from '../components/LayerSection';
 
-const INITIAL_SECTION_COUNT = 1;
-
 export function SalesOsScreen() {
   const { t, language } = useLocale('mindset');
   const { lead, layers, closing } = getTheoryPages(language).salesOs;
-  const describedLayers = useProgressiveItems(layers, INITIAL_SECTION_COUNT);
   return (
     <StackPage title={t('common:screen.salesOs')}>
       <LayerDiagram layers={layers} />
       <Typography variant="spoken">{lead}</Typography>
-      {describedLayers.map((layer, index) => (
+      {layers.map((layer, index) => (
         <LayerSection key={layer.id} layer={layer} level={index + 1} />
       ))}
       <ArticleSection heading={t('whereToStart')} paragraphs={[closing]} />

@@ -3,21 +3,15 @@ import { ROUTES } from '../../../components/routes';
 import { StackPage } from '../../../components/StackPage';
 import { Button, EmptyView, FloatingButton, Typography } from '../../../design-system';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
-import { useProgressiveItems } from '../../../hooks/useProgressiveItems';
 import { useLocale } from '../../../i18n';
 import { selectOrderedProducts } from '../../../stores/products';
 import { ProductCard } from '../components/ProductCard';
-
-const INITIAL_CARD_COUNT = 3;
 
 const renderProduct = ({ item }) => <ProductCard product={item} />;
 
 export function ProductsScreen({ navigation }) {
   const { t } = useLocale('products');
-  const products = useProgressiveItems(
-    useFocusedSelector(selectOrderedProducts),
-    INITIAL_CARD_COUNT,
-  );
+  const products = useFocusedSelector(selectOrderedProducts);
   const heading = { title: t('common:skill.product'), subtitle: t('title') };
   const openEditor = () => navigation.navigate(ROUTES.productEditor);
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { DeferredContent } from '../../../components/DeferredContent';
 import { RecallMetrics } from '../../../components/recall/RecallMetrics';
 import { StackPage } from '../../../components/StackPage';
 import { SegmentedControl } from '../../../design-system';
@@ -43,10 +42,8 @@ export function ProgressScreen() {
       ) : (
         <NoRoundsView />
       )}
-      <DeferredContent>
-        {hasRounds && <PhaseBreakdown phases={phases} />}
-        <MostMissed />
-      </DeferredContent>
+      {hasRounds && <PhaseBreakdown phases={phases} />}
+      <MostMissed />
     </StackPage>
   );
 }

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { DeferredContent } from '../../../components/DeferredContent';
 import { EditorPage } from '../../../components/EditorPage';
 import { FormTextField } from '../../../components/FormTextField';
 import { ROUTES } from '../../../components/routes';
@@ -31,25 +30,23 @@ export function WeeklyReviewScreen({ navigation }) {
       createSaveAction={({ note }) => saveWeeklyReview({ reviewDate, note })}
     >
       <DrillMinutesCard dates={dates} />
-      <DeferredContent>
-        <WeekRecall dates={dates} />
-        <GoalsDueSoon today={reviewDate} />
-        <Section
-          title={t('reflection.label')}
-          linkLabel={t('past.title')}
-          onLinkPress={() => navigation.navigate(ROUTES.pastReviews)}
-        >
-          <PreviousNoteCard reviewDate={reviewDate} />
-          <FormTextField
-            form={form}
-            name="note"
-            label={t('reflection.label')}
-            isLabelHidden
-            placeholder={t('reflection.placeholder')}
-            multiline
-          />
-        </Section>
-      </DeferredContent>
+      <WeekRecall dates={dates} />
+      <GoalsDueSoon today={reviewDate} />
+      <Section
+        title={t('reflection.label')}
+        linkLabel={t('past.title')}
+        onLinkPress={() => navigation.navigate(ROUTES.pastReviews)}
+      >
+        <PreviousNoteCard reviewDate={reviewDate} />
+        <FormTextField
+          form={form}
+          name="note"
+          label={t('reflection.label')}
+          isLabelHidden
+          placeholder={t('reflection.placeholder')}
+          multiline
+        />
+      </Section>
     </EditorPage>
   );
 }

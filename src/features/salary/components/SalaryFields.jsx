@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { Section } from '../../../design-system';
 import { GROSS_PARTS } from '../../../domain/salary';
 import { useLocale } from '../../../i18n';
@@ -8,21 +7,18 @@ import { TakeHomeField } from './TakeHomeField';
 
 export function SalaryFields({ form }) {
   const { t } = useLocale('salary');
-  // The optional fields mount after the first screenful has been painted.
-  const isBreakdownMounted = useDeferredValue(true, false);
   return (
     <>
       <TakeHomeField form={form} />
       <AmountField form={form} name="gross" />
       <AmountField form={form} name="deductions" />
       <MismatchWarning form={form} />
-      {isBreakdownMounted && (
-        <Section title={t('editor.breakdown')}>
-          {GROSS_PARTS.map(name => (
-            <AmountField key={name} form={form} name={name} />
-          ))}
-        </Section>
-      )}
+
+      <Section title={t('editor.breakdown')}>
+        {GROSS_PARTS.map(name => (
+          <AmountField key={name} form={form} name={name} />
+        ))}
+      </Section>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { PageList } from '../../../components/PageList';
 import { ROUTES } from '../../../components/routes';
@@ -31,8 +31,6 @@ export function SalaryHistoryScreen({ navigation }) {
   const { t } = useLocale('salary');
   const entries = useSelector(selectPayEntries);
   const rows = useMemo(() => insertYearHeadings(entries), [entries]);
-  // The list measures its rows synchronously, so it mounts after the page has been painted.
-  const isListMounted = useDeferredValue(true, false);
 
   return (
     <StackPage
@@ -46,17 +44,15 @@ export function SalaryHistoryScreen({ navigation }) {
         />
       }
     >
-      {isListMounted && (
-        <PageList
-          hasFloatingButton
-          data={rows}
-          getItemType={getRowType}
-          renderItem={renderRow}
-          ListEmptyComponent={
-            <EmptyView icon="salary" title={t('empty.title')} message={t('empty.message')} />
-          }
-        />
-      )}
+      <PageList
+        hasFloatingButton
+        data={rows}
+        getItemType={getRowType}
+        renderItem={renderRow}
+        ListEmptyComponent={
+          <EmptyView icon="salary" title={t('empty.title')} message={t('empty.message')} />
+        }
+      />
     </StackPage>
   );
 }

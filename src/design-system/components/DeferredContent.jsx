@@ -1,6 +1,9 @@
 import { useDeferredValue } from 'react';
 
-/** Mounts `children` after the screen's first paint. For the lower part of a long screen. */
+/**
+ * Mounts `children` in a background render after their parent's first paint, so that a tap starts
+ * its transition at once however much content follows.
+ */
 export function DeferredContent({ children }) {
   const hasPainted = useDeferredValue(true, false);
   return hasPainted ? children : null;
