@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { createBackend } from '../src/api';
 import App from '../src/app/App';
 import { resolveLanguage } from '../src/i18n';
@@ -31,6 +32,8 @@ async function startApp() {
   document.fonts.forEach(font => font.load());
   document.documentElement.lang = language;
 
+  // Detaches inactive tabs, as on the phone.
+  enableScreens();
   AppRegistry.registerComponent('Urigeiko', () => App);
   AppRegistry.runApplication('Urigeiko', {
     rootTag: document.getElementById('root'),

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { FLOATING_BUTTON_CLEARANCE, spacing } from '../design-system';
+import { DeferredContent, FLOATING_BUTTON_CLEARANCE, spacing } from '../design-system';
 
 function Separator() {
   return <View style={styles.separator} />;
@@ -9,17 +9,22 @@ function Separator() {
 /** A virtualised list with the page's gutter, for a StackPage with `isScrollable={false}`. */
 export function PageList({ hasFloatingButton = false, ...props }) {
   return (
-    <FlashList
-      tabIndex={0}
-      keyExtractor={item => item.id}
-      keyboardShouldPersistTaps="handled"
-      // New rows go at the top, where they must be seen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={Separator}
-      ListHeaderComponentStyle={styles.header}
-      contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonClearance]}
-      {...props}
-    />
+    <DeferredContent>
+      <FlashList
+        tabIndex={0}
+        keyExtractor={item => item.id}
+        keyboardShouldPersistTaps="handled"
+        // New rows go at the top, where they must be seen.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponentStyle={styles.header}
+        contentContainerStyle={[
+          styles.content,
+          hasFloatingButton && styles.floatingButtonClearance,
+        ]}
+        {...props}
+      />
+    </DeferredContent>
   );
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Button, createStyles, radius, spacing, Typography } from '../design-system';
 import { useLocale } from '../i18n';
@@ -6,7 +7,13 @@ import { useLocale } from '../i18n';
  * One line of a conversation: the customer's on the left, the rep's on the right. `caption` replaces
  * the speaker's name; `isCurrent` highlights the line; `action` holds the props of a link button.
  */
-export function SpeechBubble({ speaker, text, caption, isCurrent = false, action }) {
+export const SpeechBubble = memo(function SpeechBubbleContent({
+  speaker,
+  text,
+  caption,
+  isCurrent = false,
+  action,
+}) {
   const styles = useStyles();
   const { t } = useLocale('player');
   const captionColor = speaker === 'rep' ? 'accent' : 'muted';
@@ -24,7 +31,7 @@ export function SpeechBubble({ speaker, text, caption, isCurrent = false, action
       {action && <Button kind="link" size="compact" style={styles.action} {...action} />}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(colors => ({
   bubble: {

@@ -1,17 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  createStyles,
-  DeferredContent,
-  IconAction,
-  Row,
-  sizes,
-  spacing,
-  Typography,
-} from '../design-system';
-import { useLocale } from '../i18n';
+import { createStyles, DeferredContent, spacing } from '../design-system';
 import { PageScrollView } from './PageScrollView';
+import { StackHeader } from './StackHeader';
 
 /**
  * The frame of a pushed screen: a back button and a centred title, the content, and a `footer` that
@@ -29,40 +20,13 @@ export function StackPage({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
-  const { t } = useLocale();
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={styles.page}
     >
-      <Row gap="sm" style={[styles.header, { marginTop: insets.top }]}>
-        <IconAction icon="back" label={t('action.back')} onPress={() => navigation.goBack()} />
-        <View style={styles.fill}>
-          <Typography
-            variant="subheading"
-            align="center"
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-          >
-            {title}
-          </Typography>
-          {Boolean(subtitle) && (
-            <Typography
-              variant="caption"
-              color="muted"
-              align="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            >
-              {subtitle}
-            </Typography>
-          )}
-        </View>
-        <View style={styles.headerAction}>{headerAction}</View>
-      </Row>
+      <StackHeader title={title} subtitle={subtitle} action={headerAction} />
       <DeferredContent>
         <View style={styles.fill}>
           {isScrollable ? (
@@ -85,8 +49,6 @@ export function StackPage({
 const useStyles = createStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  headerAction: { minWidth: sizes.touchTarget },
   footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -11,7 +11,8 @@ export function useFocusedSelector(selector) {
   const navigation = useNavigation();
   const subscribe = useCallback(
     listener => {
-      const unsubscribeFromFocus = navigation.addListener('focus', listener);
+      // The timer lets the navigation that uncovers the screen paint first.
+      const unsubscribeFromFocus = navigation.addListener('focus', () => setTimeout(listener));
       const unsubscribeFromStore = store.subscribe(() => {
         if (navigation.isFocused()) listener();
       });

@@ -75,6 +75,11 @@ export function keepDeviceData() {
   };
 }
 
+/** A failure needs no handling, since every launch tries again. */
+export function clearCachedFiles() {
+  return (dispatch, getState, { services }) => Promise.allSettled([services.files.clearCache()]);
+}
+
 /** Clears the token, reminders and cached files. A failure of one does not stop the others. */
 export function clearDeviceServices() {
   return (dispatch, getState, { services: { keychain, reminders, files } }) =>

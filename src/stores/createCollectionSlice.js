@@ -1,4 +1,5 @@
 import { createAction, createSelector } from '@reduxjs/toolkit';
+import { copyRecordMap } from '../domain/collections';
 
 /**
  * Creates the slice of a stored collection, whose state is `{ [id]: record }`. It has the actions
@@ -11,11 +12,11 @@ export function createCollectionSlice(name) {
 
   // Not createSlice, whose Immer would deep-freeze every record during the first save.
   function reducer(state = {}, action) {
-    if (saved.match(action)) return { ...state, [action.payload.id]: action.payload };
-    if (!removed.match(action)) return state;
-    const remainingRecords = { ...state };
-    delete remainingRecords[action.payload];
-    return remainingRecords;
+    if (!saved.match(action) && !removed.match(action)) return state;
+    const recordsById = copyRecordMap(state);
+    if (saved.match(action)) recordsById[action.payload.id] = action.payload;
+    else delete recordsById[action.payload];
+    return recordsById;
   }
 
   const selectEntities = state => state[name];

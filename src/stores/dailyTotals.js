@@ -1,4 +1,5 @@
 import { createNextState } from '@reduxjs/toolkit';
+import { copyRecordMap } from '../domain/collections';
 import { accumulateRound, accumulateSession } from '../domain/dailyTotals';
 import { logChanged } from './persistence/actions';
 
@@ -9,7 +10,7 @@ function reducer(state = {}, action) {
   const { table, removed, added } = action.payload;
 
   // Only the changed dates go through Immer, which would otherwise deep-freeze years of totals.
-  const otherDays = { ...state };
+  const otherDays = copyRecordMap(state);
   const changedDays = {};
   for (const { date } of [...removed, ...added]) {
     changedDays[date] = state[date];

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { GoalCard } from '../../../components/goal/GoalCard';
 import { PageList } from '../../../components/PageList';
 import { ROUTES } from '../../../components/routes';
 import { StackPage } from '../../../components/StackPage';
 import { EmptyView, FloatingButton, SegmentedControl, spacing } from '../../../design-system';
 import { GOAL_STATUSES } from '../../../domain/goals';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useToday } from '../../../hooks/useToday';
 import { useLocale } from '../../../i18n';
 import { selectActiveGoals, selectClosedGoals } from '../../../stores/goals';
@@ -15,7 +15,9 @@ export function GoalsScreen({ navigation, route }) {
   const { t } = useLocale('goals');
   const today = useToday();
   const [status, setStatus] = useState(route.params?.status ?? 'active');
-  const sortedGoals = useSelector(status === 'active' ? selectActiveGoals : selectClosedGoals);
+  const sortedGoals = useFocusedSelector(
+    status === 'active' ? selectActiveGoals : selectClosedGoals,
+  );
   const goals = useMemo(
     () => sortedGoals.filter(goal => goal.status === status),
     [sortedGoals, status],

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { PageList } from '../../../components/PageList';
 import { ROUTES } from '../../../components/routes';
 import { StackPage } from '../../../components/StackPage';
@@ -16,6 +15,7 @@ import {
   Stack,
 } from '../../../design-system';
 import { isAnswered } from '../../../domain/replies';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useLocale } from '../../../i18n';
 import { selectCourseObjections } from '../../../stores/objections';
 import { selectCourse } from '../../../stores/settings';
@@ -26,8 +26,8 @@ const renderObjection = ({ item }) => <ObjectionCard objection={item} />;
 
 export function ObjectionsScreen({ navigation }) {
   const { t } = useLocale('objections');
-  const course = useSelector(selectCourse);
-  const objections = useSelector(selectCourseObjections);
+  const course = useFocusedSelector(selectCourse);
+  const objections = useFocusedSelector(selectCourseObjections);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
   const matchingObjections = useMatchingObjections(objections, query, filter);

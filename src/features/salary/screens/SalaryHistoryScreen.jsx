@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
 import { PageList } from '../../../components/PageList';
 import { ROUTES } from '../../../components/routes';
 import { StackPage } from '../../../components/StackPage';
 import { EmptyView, FloatingButton, MenuCard, Typography } from '../../../design-system';
 import { insertYearHeadings } from '../../../domain/salary';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useLocale } from '../../../i18n';
 import { selectPayEntries } from '../../../stores/salaryMonths';
 import { HideAmountsSwitch } from '../components/HideAmountsSwitch';
@@ -29,7 +29,7 @@ function renderRow({ item: row }) {
 
 export function SalaryHistoryScreen({ navigation }) {
   const { t } = useLocale('salary');
-  const entries = useSelector(selectPayEntries);
+  const entries = useFocusedSelector(selectPayEntries);
   const rows = useMemo(() => insertYearHeadings(entries), [entries]);
 
   return (

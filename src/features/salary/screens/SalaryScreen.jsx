@@ -1,7 +1,7 @@
-import { useSelector } from 'react-redux';
 import { ROUTES } from '../../../components/routes';
 import { TabPage } from '../../../components/TabPage';
 import { FloatingButton } from '../../../design-system';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useLocale } from '../../../i18n';
 import { selectPayEntries, selectSortedSalaryMonths } from '../../../stores/salaryMonths';
 import { EmptySalary } from '../components/EmptySalary';
@@ -10,8 +10,8 @@ import { SalaryOverview } from '../components/SalaryOverview';
 
 export function SalaryScreen({ navigation }) {
   const { t } = useLocale('salary');
-  const salaryMonths = useSelector(selectSortedSalaryMonths);
-  const hasEntries = useSelector(state => selectPayEntries(state).length > 0);
+  const salaryMonths = useFocusedSelector(selectSortedSalaryMonths);
+  const hasEntries = useFocusedSelector(state => selectPayEntries(state).length > 0);
   const hasMonths = salaryMonths.length > 0;
   const openEditor = () => navigation.navigate(ROUTES.salaryEditor);
 

@@ -1,4 +1,3 @@
-import { DeferredContent } from '../../../components/DeferredContent';
 import { ROUTES } from '../../../components/routes';
 import { TabPage } from '../../../components/TabPage';
 import { Card, MenuCard, MenuItem, Section, THEMES } from '../../../design-system';
@@ -32,33 +31,31 @@ export function SettingsScreen({ navigation }) {
       <Section title={t('section.salary')}>
         <SalarySettingsCard />
       </Section>
-      <DeferredContent>
-        <Section title={t('section.data')}>
-          <MenuCard>
-            <MenuItem
-              icon="export"
-              title={t('export.title')}
-              subtitle={t('export.subtitle')}
-              onPress={() => navigation.navigate(ROUTES.exportData)}
-            />
-            <MenuItem
-              icon="restore"
-              title={t('restore.title')}
-              subtitle={t('restore.subtitle')}
-              onPress={() => navigation.navigate(ROUTES.restoreData)}
-            />
-            <MenuItem
-              icon="privacy"
-              title={t('privacy.title')}
-              subtitle={t('privacy.subtitle')}
-              onPress={() => navigation.navigate(ROUTES.privacy)}
-            />
-          </MenuCard>
-        </Section>
-        <Section title={t('section.account')}>
-          <AccountCard />
-        </Section>
-      </DeferredContent>
+      <Section title={t('section.data')}>
+        <MenuCard>
+          <MenuItem
+            icon="export"
+            title={t('export.title')}
+            subtitle={t('export.subtitle')}
+            onPress={() => navigation.navigate(ROUTES.exportData)}
+          />
+          <MenuItem
+            icon="restore"
+            title={t('restore.title')}
+            subtitle={t('restore.subtitle')}
+            onPress={() => navigation.navigate(ROUTES.restoreData)}
+          />
+          <MenuItem
+            icon="privacy"
+            title={t('privacy.title')}
+            subtitle={t('privacy.subtitle')}
+            onPress={() => navigation.navigate(ROUTES.privacy)}
+          />
+        </MenuCard>
+      </Section>
+      <Section title={t('section.account')}>
+        <AccountCard />
+      </Section>
     </TabPage>
   );
 }
