@@ -100,3 +100,10 @@ test('a render error shows a recovery screen that leads back to the app', async 
   await press('Retry');
   expect(screen.getByLabelText('Learn')).toBeVisible();
 });
+
+test('a launch clears the files that an interrupted scan left, and keeps the token', async () => {
+  const services = await renderApp();
+
+  expect(services.files.clearCache).toHaveBeenCalledTimes(1);
+  expect(services.keychain.clearToken).not.toHaveBeenCalled();
+});

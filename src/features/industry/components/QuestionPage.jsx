@@ -25,7 +25,7 @@ export function QuestionPage({ book, itemIndex, onAnswer, onUndo }) {
 
   const scrollRef = useRef(null);
   useEffect(() => {
-    scrollRef.current.scrollTo({ y: 0, animated: false });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [id]);
 
   const footer = (
