@@ -8,6 +8,7 @@ const MIN_LINE_WIDTH = 16;
 const MAX_LINE_WIDTH = 1920;
 const MIN_CONTRAST = 24;
 const INK_THRESHOLD = 165;
+const SOLID_INK_THRESHOLD = 115;
 const MIN_GAP_WIDTH = 0.42 * LINE_HEIGHT;
 
 function getPercentiles(pixels, fractions) {
@@ -61,12 +62,20 @@ export function cropLine(image, toImage, box) {
   return normalizeContrast(warpImage(image, homography, width, LINE_HEIGHT));
 }
 
-function hasInk({ pixels, width, height }, x) {
+function hasInk({ pixels, width, height }, x, threshold = INK_THRESHOLD) {
   // The top and bottom are skipped because a table's rules often run there.
   for (let y = Math.round(0.2 * height); y < 0.8 * height; y += 1) {
-    if (pixels[y * width + x] < INK_THRESHOLD) return true;
+    if (pixels[y * width + x] < threshold) return true;
   }
   return false;
+}
+
+/** Whether the middle of a line image is empty, as when the space between letters is detected. */
+export function isBlank(lineImage) {
+  for (let x = Math.round(0.2 * lineImage.width); x < 0.8 * lineImage.width; x += 1) {
+    if (hasInk(lineImage, x, SOLID_INK_THRESHOLD)) return false;
+  }
+  return true;
 }
 
 /** Finds the blank spans of a line image that are clearly wider than its letter spacing. */

@@ -1,5 +1,4 @@
 import { getCenterX, getWidth } from '../boxes.js';
-import { FRAME_WIDTH } from './recognitionModel.js';
 
 // The stock head has no class for these, or rarely reads them.
 const JAPANESE_HEAD_ONLY = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}▲△£€₹]/u;
@@ -41,12 +40,19 @@ function chooseReading(japaneseCharacters, stockCharacters) {
   const japanese = joinCharacters(japaneseCharacters);
   const stock = joinCharacters(stockCharacters);
   const preferred = needsJapaneseHead(japaneseCharacters, stock.text) ? japanese : stock;
-  if (getDigits(preferred) === '' || getDigits(japanese) === getDigits(stock)) return preferred;
+  if (getDigits(preferred) === '') return preferred;
+  if (getDigits(japanese) === getDigits(stock)) {
+    return {
+      ...preferred,
+      digitConfidence: Math.max(japanese.digitConfidence, stock.digitConfidence),
+    };
+  }
 
   const hasLetterInNumber = /\d[.,]?[A-Za-z]+[.,]?\d+[.,]/.test(stock.text);
   const isNumber = hasLetterInNumber || !/[A-Za-z]{2}/.test(stock.text);
   const isStockWeaker = hasLetterInNumber || stock.digitConfidence < japanese.digitConfidence;
-  const chosen = isNumber && isStockWeaker && getDigits(japanese) !== '' ? japanese : preferred;
+  const chosen =
+    isNumber && isStockWeaker && /^[^〓]*\d[^〓]*$/.test(japanese.text) ? japanese : preferred;
   return { ...chosen, digitConfidence: Math.min(chosen.digitConfidence, DISPUTED_CONFIDENCE) };
 }
 
@@ -59,10 +65,8 @@ export function createWords(line, { japanese, stock }, gaps, imageWidth) {
   const toPageX = x => line.left + (x * getWidth(line)) / imageWidth;
   return [...gaps, null].flatMap((gapAfter, index) => {
     const gapBefore = gaps[index - 1];
-    const isInWord = ({ frame }) => {
-      const x = (frame + 0.5) * FRAME_WIDTH;
-      return (!gapBefore || x >= getCenterX(gapBefore)) && (!gapAfter || x < getCenterX(gapAfter));
-    };
+    const isInWord = ({ x }) =>
+      (!gapBefore || x >= getCenterX(gapBefore)) && (!gapAfter || x < getCenterX(gapAfter));
     const reading = chooseReading(japanese.filter(isInWord), stock.filter(isInWord));
     const left = toPageX(gapBefore?.right ?? 0);
     const right = toPageX(gapAfter?.left ?? imageWidth);

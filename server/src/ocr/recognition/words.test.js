@@ -7,7 +7,7 @@ const LINE = { left: 0, top: 0, right: 160, bottom: 48 };
 
 function readWords(japaneseText, stockText, gaps = []) {
   const toCharacters = line =>
-    [...line].map((text, index) => ({ text, frame: 2 * index, confidence: 0.99 }));
+    [...line].map((text, index) => ({ text, x: 16 * index + 4, confidence: 0.99 }));
   return createWords(
     LINE,
     { japanese: toCharacters(japaneseText), stock: toCharacters(stockText) },
