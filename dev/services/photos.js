@@ -12,8 +12,7 @@ export function createPhotos() {
       return file ? { status: 'picked', image: attachImageUri(file) } : { status: 'cancelled' };
     },
 
-    async discardImage(image) {
-      URL.revokeObjectURL(image.uri);
-    },
+    // A File has no cached copy to delete.
+    async discardImage() {},
   };
 }

@@ -16,6 +16,7 @@ export class AppDriver {
     await this.page.goto(`${server?.appUrl ?? this.appUrl}?${new URLSearchParams(query)}`);
     await this.page.getByRole('heading').first().waitFor({ timeout: 120_000 });
     await this.page.evaluate(() => document.fonts.ready);
+    await this.waitForContent();
   }
 
   /** Loads the app and, unless it has sample data, finishes onboarding. */
@@ -51,8 +52,14 @@ export class AppDriver {
     return this.click(isName ? this.getControl(target).first() : target);
   }
 
-  click(locator) {
-    return locator.click();
+  async click(locator) {
+    await locator.click();
+    await this.waitForContent();
+  }
+
+  /** Waits for the content that a page or sheet mounts after its first paint. */
+  waitForContent() {
+    return this.page.getByTestId('pending-content').first().waitFor({ state: 'detached' });
   }
 
   fill(label, text) {

@@ -14,7 +14,9 @@ export function waitForStillPage(page) {
       await new Promise(requestAnimationFrame);
       const layout = describeLayout();
       const isAnimating = document.getAnimations().some(({ playState }) => playState === 'running');
-      stillFrameCount = layout === previousLayout && !isAnimating ? stillFrameCount + 1 : 0;
+      const isPending = document.querySelector('[data-testid=pending-content]') !== null;
+      stillFrameCount =
+        layout === previousLayout && !isAnimating && !isPending ? stillFrameCount + 1 : 0;
       previousLayout = layout;
     }
   }, STILL_FRAME_COUNT);

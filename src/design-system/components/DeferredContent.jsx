@@ -1,4 +1,5 @@
 import { useDeferredValue } from 'react';
+import { View } from 'react-native';
 
 /**
  * Mounts `children` in a background render after their parent's first paint, so that a tap starts
@@ -6,5 +7,5 @@ import { useDeferredValue } from 'react';
  */
 export function DeferredContent({ children }) {
   const hasPainted = useDeferredValue(true, false);
-  return hasPainted ? children : null;
+  return hasPainted ? children : <View testID="pending-content" />;
 }
