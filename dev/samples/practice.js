@@ -43,12 +43,12 @@ function createObjections({ counts, text, random, fitText, getMorning }) {
   });
 }
 
-/** Recall improves over the sample's span and is weaker in the later phases. */
+/** Rounds up to yesterday. Recall improves over time and is weaker in the later phases. */
 function createRounds({ counts, random, getMorning }, replies) {
   const sessionCount = counts.rounds / ROUNDS_PER_SESSION;
   return spreadOverDays(sessionCount, counts.days, (sessionIndex, dayOffset) => {
     const skill = sessionIndex / sessionCount;
-    const sessionStart = Date.parse(getMorning(dayOffset));
+    const sessionStart = Date.parse(getMorning(dayOffset - 1));
     return Array.from({ length: ROUNDS_PER_SESSION }, (_, roundIndex) => {
       const reply = random.pickItem(replies);
       const startTimestamp = sessionStart + roundIndex * ROUND_SPACING_MS;

@@ -6,6 +6,9 @@ import { useLocale } from '../../i18n';
 import { PageList } from '../PageList';
 import { SpeechBubble } from '../SpeechBubble';
 
+/** How much of the previous line stays in view above the current one, in points. */
+const PREVIOUS_LINE_PEEK = 96;
+
 /** The lines, scrolled to the current one. Hands-free mode hides a reply until it is spoken. */
 export function Transcript({ lines, playback, isHandsFree }) {
   const { t } = useLocale('player');
@@ -16,7 +19,7 @@ export function Transcript({ lines, playback, isHandsFree }) {
   useEffect(() => {
     listRef.current?.scrollToIndex({
       index: lineIndex,
-      viewPosition: 0.5,
+      viewOffset: -PREVIOUS_LINE_PEEK,
       animated: !isMotionReduced,
     });
   }, [lineIndex, isMotionReduced]);

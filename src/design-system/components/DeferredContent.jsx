@@ -7,5 +7,6 @@ import { View } from 'react-native';
  */
 export function DeferredContent({ children }) {
   const hasPainted = useDeferredValue(true, false);
-  return hasPainted ? children : <View testID="pending-content" />;
+  // The key stops React from reusing the placeholder as a child View.
+  return hasPainted ? children : <View key="placeholder" testID="pending-content" />;
 }

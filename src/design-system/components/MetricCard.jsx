@@ -7,7 +7,7 @@ import { Typography } from './Typography';
 /** A figure tile. Put two in a Row with `align="stretch"`. */
 export function MetricCard({ icon, label, value, ...props }) {
   return (
-    <Card gap="xs" accessible style={styles.fill} {...props}>
+    <Card gap="xs" accessible style={styles.card} {...props}>
       <Row gap="xs">
         <Icon name={icon} size={16} />
         <Typography variant="caption" color="muted" style={styles.fill}>
@@ -19,4 +19,7 @@ export function MetricCard({ icon, label, value, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { flex: 1, justifyContent: 'space-between' },
+  fill: { flex: 1 },
+});

@@ -5,6 +5,8 @@ import { shadows, spacing } from '../tokens/layout';
 import { Notice } from './Notice';
 
 const VISIBILITY_MS = { success: 2000, warning: 4000, danger: 5000 };
+/** Clears the tab bar with a floating button above it, and the tallest page footer. */
+const BOTTOM_CLEARANCE = 168;
 
 /** Shows and announces a short message. `tone` is 'success', 'warning' or 'danger'. */
 export function showToast(message, tone = 'success') {
@@ -24,14 +26,14 @@ export function ToastHost() {
         type="notice"
         config={TOAST_RENDERERS}
         swipeable={false}
-        topOffset={insets.top + spacing.sm}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Inset past the header's side buttons, so that a toast never takes a tap meant for them.
-  host: { position: 'absolute', top: 0, left: 64, right: 64 },
-  toast: { alignSelf: 'stretch', boxShadow: shadows.raised },
+  host: { position: 'absolute', inset: 0, marginHorizontal: spacing.xl, pointerEvents: 'none' },
+  toast: { paddingRight: spacing.lg, boxShadow: shadows.raised, pointerEvents: 'none' },
 });

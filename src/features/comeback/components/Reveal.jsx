@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { SpeechBubble } from '../../../components/SpeechBubble';
-import { Notice, showToast, Stack } from '../../../design-system';
+import { Card, Notice, Pill, PillRow, showToast, Stack, Typography } from '../../../design-system';
 import { ROUND_TIMEOUT_MS } from '../../../domain/comeback';
 import { detectLanguage } from '../../../domain/text';
 import { useServices } from '../../../hooks/useServices';
@@ -39,13 +38,15 @@ export function Reveal({ result: { reply, round } }) {
       ) : (
         <Notice tone="danger" message={missMessage} />
       )}
-      <SpeechBubble speaker="customer" text={reply.customerLine} />
-      <SpeechBubble
-        speaker="rep"
-        text={reply.reply}
-        caption={t('common:yourReply')}
-        action={{ icon: 'speaker', label: t('listen'), onPress: speakReply }}
-      />
+      <Card gap="sm">
+        <Typography variant="label" color="muted">
+          {reply.customerLine}
+        </Typography>
+        <Typography variant="spokenStrong">{reply.reply}</Typography>
+        <PillRow justify="flex-end">
+          <Pill icon="speaker" label={t('listen')} onPress={speakReply} />
+        </PillRow>
+      </Card>
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +26,7 @@ export function OnboardingScreen({ navigation }) {
   const { t } = useLocale('onboarding');
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef(null);
   const schema = object({
     birthYear: createBirthYearRule(new Date().getFullYear()),
     course: string(),
@@ -45,7 +47,7 @@ export function OnboardingScreen({ navigation }) {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.page}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" bounces={false}>
         <Hero />
         <Card gap="lg" style={styles.card}>
           <FieldFrame label={t('courseQuestion')}>
@@ -71,7 +73,10 @@ export function OnboardingScreen({ navigation }) {
         />
       </ScrollView>
       <View style={[styles.footer, { marginBottom: insets.bottom }]}>
-        <Button label={t('getStarted')} onPress={form.handleSubmit(finishOnboarding)} />
+        <Button
+          label={t('getStarted')}
+          onPress={form.handleSubmit(finishOnboarding, () => scrollRef.current.scrollToEnd())}
+        />
       </View>
     </KeyboardAvoidingView>
   );
