@@ -1,50 +1,51 @@
-import { getCenterX, getCenterY, getHeight, getWidth } from '../boxes.js';
-import { clamp, maxBy, median } from '../statistics.js';
+import { getBoundingBox, getCenterX, getCenterY, getHeight } from '../boxes.js';
+import { clamp, mean, median } from '../statistics.js';
 
 const SLOPES = Array.from({ length: 25 }, (_, index) => 0.01 * (index - 12));
-const MIN_SAMPLE_ASPECT = 2;
+const COLUMN_STRIDE = 3;
 // In line heights.
-const SAMPLE_LENGTH = 6;
-const SMOOTHING_RADIUS = { x: 3, y: 6 };
+const TILE_SIZE = { x: 4, y: 3 };
+const SMOOTHING_RADIUS = { x: 2, y: 5 };
+const MIN_LINE_HEIGHT = 12;
 
-/** Finds the slope along which the horizontal edges in and around `box` line up best. */
-function measureSlope({ pixels, width, height }, box) {
-  const margin = 0.4 * getHeight(box);
-  const [left, right] = [box.left, box.right].map(x => clamp(Math.round(x), 0, width));
-  const [top, bottom] = [box.top - margin, box.bottom + margin].map(y =>
-    clamp(Math.round(y), 1, height - 1),
-  );
-  const padding = Math.ceil(SLOPES.at(-1) * (right - left)) + 1;
-  const profile = new Float32Array(bottom - top + 2 * padding);
-  return maxBy(SLOPES, slope => {
-    profile.fill(0);
-    for (let x = left; x < right; x += 1) {
-      const shift = padding - top - Math.round(slope * (x - left));
-      for (let y = top; y < bottom; y += 1) {
-        profile[y + shift] += pixels[(y + 1) * width + x] - pixels[(y - 1) * width + x];
-      }
+/** How strongly the horizontal edges of `tile` line up along `slope`. */
+function measureAlignment({ pixels, width }, { left, top, right, bottom }, slope) {
+  const padding = Math.ceil(Math.abs(slope) * (right - left));
+  const profile = new Int32Array(bottom - top + 2 * padding);
+  for (let x = left; x < right; x += COLUMN_STRIDE) {
+    const shift = padding - top - Math.round(slope * (x - left));
+    for (let y = top; y < bottom; y += 1) {
+      profile[y + shift] += pixels[(y + 1) * width + x] - pixels[(y - 1) * width + x];
     }
-    return Math.hypot(...profile);
-  });
+  }
+  return Math.sqrt(profile.reduce((total, value) => total + value * value, 0));
 }
 
-function sampleSlopes(page, line) {
-  const aspect = getWidth(line) / getHeight(line);
-  const count = aspect < MIN_SAMPLE_ASPECT ? 0 : Math.ceil(aspect / SAMPLE_LENGTH);
-  const length = getWidth(line) / count;
-  return Array.from({ length: count }, (_, index) => {
-    const box = {
-      ...line,
-      left: line.left + index * length,
-      right: line.left + (index + 1) * length,
-    };
-    return {
-      x: getCenterX(box),
-      y: getCenterY(box),
-      weight: length ** 2,
-      slope: measureSlope(page, box),
-    };
-  });
+function splitRange(start, end, step) {
+  const count = Math.max(1, Math.round((end - start) / step));
+  const getEdge = index => Math.round(start + (index * (end - start)) / count);
+  return Array.from({ length: count }, (_, index) => [getEdge(index), getEdge(index + 1)]);
+}
+
+/** Measures the slope of text and rules in each tile of `bounds`; a blank tile has no weight. */
+function sampleSlopes(page, bounds, lineHeight) {
+  const clampX = x => clamp(x, 0, page.width);
+  const clampY = y => clamp(y, 1, page.height - 1);
+  const columns = splitRange(clampX(bounds.left), clampX(bounds.right), TILE_SIZE.x * lineHeight);
+  const rows = splitRange(clampY(bounds.top), clampY(bounds.bottom), TILE_SIZE.y * lineHeight);
+  return rows.flatMap(([top, bottom]) =>
+    columns.map(([left, right]) => {
+      const tile = { left, top, right, bottom };
+      const alignments = SLOPES.map(slope => measureAlignment(page, tile, slope));
+      const best = Math.max(...alignments);
+      return {
+        x: getCenterX(tile),
+        y: getCenterY(tile),
+        slope: SLOPES[alignments.indexOf(best)],
+        weight: (best - mean(alignments)) ** 2 / (best + 1),
+      };
+    }),
+  );
 }
 
 function interpolateSlope(samples, x, y, lineHeight) {
@@ -65,8 +66,9 @@ function interpolateSlope(samples, x, y, lineHeight) {
  * line a `rowOffset`: how far down it must move to be level with its row at the page's middle.
  */
 export function addRowOffsets(page, lines) {
-  const samples = lines.flatMap(line => sampleSlopes(page, line));
-  const lineHeight = median(lines.map(getHeight));
+  if (lines.length === 0) return lines;
+  const lineHeight = Math.max(MIN_LINE_HEIGHT, median(lines.map(getHeight)));
+  const samples = sampleSlopes(page, getBoundingBox(lines), lineHeight);
   return lines.map(line => {
     const distance = page.width / 2 - getCenterX(line);
     const stepCount = Math.ceil(Math.abs(distance) / (2 * lineHeight));

@@ -5,9 +5,11 @@ import {
   getHeight,
   getOverlapX,
   getOverlapY,
+  getWidth,
   isSameRow,
 } from '../boxes.js';
-import { maxBy, minBy } from '../statistics.js';
+import { maxBy, minBy, sum } from '../statistics.js';
+import { isJapanese } from './vocabulary.js';
 
 /** The horizontal gap between two boxes, in heights of the shorter one. */
 export function getGapX(a, b) {
@@ -61,6 +63,19 @@ export function joinWords(words, separator = '') {
     letterConfidence: Math.min(...words.map(word => word.letterConfidence)),
     digitConfidence: Math.min(...words.map(word => word.digitConfidence)),
   };
+}
+
+/** Splits a word into its UTF-16 units, estimating the box of each. */
+export function splitIntoCharacters(word) {
+  const letters = word.text.split('');
+  const widths = letters.map(letter => (isJapanese(letter) ? 2 : 1));
+  const unit = getWidth(word) / sum(widths);
+  let right = word.left;
+  return letters.map((text, index) => {
+    const left = right;
+    right += unit * widths[index];
+    return { ...word, text, left, right };
+  });
 }
 
 /** Lists the items to the left of `box` in its row, nearest first. */

@@ -65,6 +65,13 @@ describe('parsePayslip', () => {
       assert.deepEqual(readFigures(text), YEN_FIELDS);
     });
 
+    test('divides column labels that were read as one text', () => {
+      const text = `
+        基 本 給 インセンティブ諸手当(交通費)総支給額控除合計差引支給額
+         250,000         81,230        41,170 372,400  48,765   323,635`;
+      assert.deepEqual(readFigures(text), YEN_FIELDS);
+    });
+
     test('joins labels that wrap', () => {
       const text = `
         |        |インセン|通勤    |        |控除    |差引    |

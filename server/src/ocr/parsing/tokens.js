@@ -1,12 +1,9 @@
-import { getWidth } from '../boxes.js';
-import { sum } from '../statistics.js';
 import { NUMBER_PATTERN, parseAmount } from './amounts.js';
 import { findDates, maskSpan } from './dates.js';
 import { classifyLabel, findTermRole } from './labels.js';
-import { joinWords, splitIntoRuns } from './layout.js';
+import { joinWords, splitIntoCharacters, splitIntoRuns } from './layout.js';
 import { removeNotes } from './notes.js';
 import { joinFragments, joinStackedPhrases } from './phrases.js';
-import { isJapanese } from './vocabulary.js';
 
 // A note such as "(5% of sales)" belongs to the label before it.
 const LABEL_NOTE = /(?<=\p{L} ?)\([^()]*[^\d\s(),.¥$£円-][^()]*\)/gu;
@@ -14,18 +11,10 @@ const LABEL_NOTE = /(?<=\p{L} ?)\([^()]*[^\d\s(),.¥$£円-][^()]*\)/gu;
 // So does a small number, as in 残業手当2 or "Overtime x1.5".
 const LABEL_NUMBER = /(?<=\p{L} ?)[1-9]\d?(?:\.\d)?(?![\d.,:円])[%x]?/gu;
 
-/** Estimates the box of each UTF-16 unit of a segment's text, including the joining spaces. */
+/** Lists the characters of a segment's text, including the spaces that join its words. */
 function listCharacters(segment) {
   return segment.words.flatMap(word => {
-    const letters = word.text.split('');
-    const widths = letters.map(letter => (isJapanese(letter) ? 2 : 1));
-    const unit = getWidth(word) / sum(widths);
-    let right = word.left;
-    const characters = letters.map((text, index) => {
-      const left = right;
-      right += unit * widths[index];
-      return { ...word, text, left, right, group: word };
-    });
+    const characters = splitIntoCharacters({ ...word, group: word });
     return [...characters, { ...characters.at(-1), text: ' ' }];
   });
 }
@@ -77,8 +66,7 @@ export function tokenizeRows(rows) {
       if (run[0].kind === 'number') {
         numbers.push(...run.map(piece => ({ ...piece, amount: parseAmount(piece.text) })));
       } else {
-        phrases.push(...joinFragments(run));
-        phrases.at(-1).precedesNumber = run !== runs.at(-1);
+        phrases.push(...joinFragments(run, run !== runs.at(-1)));
       }
     }
   }

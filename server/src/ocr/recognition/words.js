@@ -48,7 +48,7 @@ function chooseReading(japaneseCharacters, stockCharacters) {
     };
   }
 
-  const hasLetterInNumber = /\d[.,]?[A-Za-z]+[.,]?\d+[.,]/.test(stock.text);
+  const hasLetterInNumber = /\d[.,]?[A-Za-z]+[.,]?\d+[.,]|[.,]\d+[Oo](?![A-Za-z])/.test(stock.text);
   const isNumber = hasLetterInNumber || !/[A-Za-z]{2}/.test(stock.text);
   const isStockWeaker = hasLetterInNumber || stock.digitConfidence < japanese.digitConfidence;
   const chosen =

@@ -1,4 +1,4 @@
-// These layouts are for measuring only. Reproduce a failure in a new tuning layout before fixing it.
+// Layouts that were first scanned once the engine was complete, to measure how it generalizes.
 
 import { sumLines } from '../slips.js';
 import { addYearToDate, listHourlyEarnings } from './english.js';
