@@ -17,6 +17,15 @@ function readLocalizedStrings(language) {
 }
 
 describe('Info.plist', () => {
+  test('names a scene delegate that the app defines', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] =
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const className = UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+
+    expect(readProjectFile('ios/Urigeiko/AppDelegate.swift')).toContain(`class ${className}:`);
+  });
+
   test('describes only the permissions that the app uses', () => {
     expect(usageKeys).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
   });
