@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, DeferredContent, spacing } from '../design-system';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { PageScrollView } from './PageScrollView';
 import { StackHeader } from './StackHeader';
 
@@ -21,11 +22,7 @@ export function StackPage({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.page}
-    >
+    <KeyboardSafeView>
       <StackHeader title={title} subtitle={subtitle} action={headerAction} />
       <DeferredContent>
         <View style={styles.fill}>
@@ -42,12 +39,11 @@ export function StackPage({
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </DeferredContent>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 
 const useStyles = createStyles(colors => ({
-  page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -46,7 +46,7 @@ export function Button({
         variant={size === 'compact' ? 'label' : 'subheading'}
         color={color}
         align="center"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={fill ? 1.3 : 1.5}
         style={styles.label}
       >
         {label}

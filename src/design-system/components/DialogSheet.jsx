@@ -30,6 +30,7 @@ export function DialogSheet({ title, message, actions, cancelLabel, onClose }) {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={dismiss}
       style={StyleSheet.absoluteFill}
@@ -37,14 +38,14 @@ export function DialogSheet({ title, message, actions, cancelLabel, onClose }) {
       <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.scrim} />
       <DeferredContent>
         <BottomSheet
-          enablePanDownToClose
+          // On Android the pan gesture would take the drags meant for the ScrollView.
+          enableContentPanningGesture={false}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={ANIMATION}
           backgroundComponent={null}
           handleComponent={null}
-          onClose={dismiss}
         >
           <BottomSheetView style={[styles.sheet, { paddingBottom: insets.bottom }]}>
             <ScrollView

@@ -15,6 +15,7 @@ export function InputField({
   hint,
   error,
   isHighlighted = false,
+  isTall = false,
   leading,
   trailing,
   onBlur,
@@ -53,12 +54,15 @@ export function InputField({
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.faint}
+          // iOS reveals a focused multiline input only if the page, not the input, scrolls.
+          scrollEnabled={!inputProps.multiline}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[
             fieldStyles.text,
             styles.input,
             inputProps.multiline && styles.multiline,
+            isTall && styles.tall,
             { fontFamily, fontSize },
           ]}
           {...inputProps}
@@ -82,4 +86,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
+  tall: { minHeight: 4 * sizes.field },
 });

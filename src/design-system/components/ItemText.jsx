@@ -1,8 +1,9 @@
+import { Row } from './Row';
 import { Stack } from './Stack';
 import { Typography } from './Typography';
 
 /** The title and optional subtitle that fill the middle of a row. */
-export function ItemText({ title, subtitle, color = 'text' }) {
+export function ItemText({ title, subtitle, color = 'text', children }) {
   return (
     <Stack gap="xxs" fill>
       <Typography variant="label" color={color}>
@@ -13,6 +14,7 @@ export function ItemText({ title, subtitle, color = 'text' }) {
           {subtitle}
         </Typography>
       )}
+      {children && <Row>{children}</Row>}
     </Stack>
   );
 }

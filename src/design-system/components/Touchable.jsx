@@ -16,13 +16,15 @@ export function Touchable({ role = 'button', disabled = false, style, ...props }
       toValue,
       duration: motion.pressMs,
       easing: springEasing,
-      useNativeDriver: Platform.OS !== 'web',
+      // A natively driven opacity would override the disabled style.
+      useNativeDriver: Platform.OS !== 'web' && !isMotionReduced,
     }).start();
   }
 
   return (
     <AnimatedPressable
-      role={role}
+      // VoiceOver has no tab trait.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       disabled={disabled}
       onPressIn={() => animateTo(isMotionReduced ? 0.7 : motion.pressedScale)}
       onPressOut={() => animateTo(1)}

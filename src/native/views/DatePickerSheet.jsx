@@ -32,6 +32,7 @@ export function DatePickerSheet({
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
       <Pressable accessible={false} onPress={onCancel} style={styles.backdrop} />
       <View
+        accessibilityViewIsModal
         onAccessibilityEscape={onCancel}
         style={[
           styles.sheet,

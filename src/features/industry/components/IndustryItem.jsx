@@ -24,7 +24,7 @@ export function IndustryItem({ industry }) {
       title={industry.name}
       subtitle={industry.tagline}
       accessibilityHint={`${industry.tagline}, ${progress}`}
-      trailing={understoodCount > 0 ? progressTag : undefined}
+      status={understoodCount > 0 ? progressTag : undefined}
       onPress={() => navigation.navigate(ROUTES.industry, { industryId: industry.id })}
     />
   );

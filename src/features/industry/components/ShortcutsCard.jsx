@@ -23,7 +23,7 @@ export function ShortcutsCard() {
           icon={isRunning(timer) ? 'timer' : 'pause'}
           title={t('timer.open')}
           subtitle={getBook(language, bookId).title}
-          trailing={<ElapsedTime timer={timer} variant="label" color="accent" />}
+          status={<ElapsedTime timer={timer} variant="label" color="accent" />}
           onPress={() => navigation.navigate(ROUTES.bookTimer, { bookId })}
         />
       )}

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import {
   createStyles,
@@ -20,21 +19,20 @@ export function Hero() {
   const styles = useStyles();
   const { t } = useLocale('onboarding');
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
     <View style={styles.hero}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
-          <LinearGradient id="hero" x1="0" y1="0" x2="1" y2="1">
+          <LinearGradient id="hero" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.accentFill} />
             <Stop offset="1" stopColor={colors.accentFillDeep} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#hero)" />
       </Svg>
-      <Stack gap="lg" style={[styles.content, { marginTop: insets.top }]}>
+      <Stack gap="lg" style={styles.content}>
         <Stack gap="xs">
           <Typography variant="display" color="onFill" role="heading">
             {t('common:appName')}

@@ -1,11 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { object, string } from 'yup';
 import { BirthYearField } from '../../../components/BirthYearField';
+import { KeyboardSafeView } from '../../../components/KeyboardSafeView';
 import { ROUTES } from '../../../components/routes';
 import {
   Button,
@@ -15,6 +16,7 @@ import {
   shadows,
   spacing,
   Stack,
+  useTheme,
 } from '../../../design-system';
 import { createBirthYearRule, parseBirthYear } from '../../../domain/birthYear';
 import { COURSES } from '../../../domain/catalog';
@@ -26,6 +28,7 @@ export function OnboardingScreen({ navigation }) {
   const { t } = useLocale('onboarding');
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
   const scrollRef = useRef(null);
   const schema = object({
     birthYear: createBirthYearRule(new Date().getFullYear()),
@@ -42,11 +45,8 @@ export function OnboardingScreen({ navigation }) {
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.page}
-    >
+    <KeyboardSafeView>
+      <View style={{ height: insets.top, backgroundColor: colors.accentFill }} />
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" bounces={false}>
         <Hero />
         <Card gap="lg" style={styles.card}>
@@ -78,12 +78,11 @@ export function OnboardingScreen({ navigation }) {
           onPress={form.handleSubmit(finishOnboarding, () => scrollRef.current.scrollToEnd())}
         />
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
   card: {
     marginTop: -spacing.xxl,
     marginHorizontal: spacing.lg,

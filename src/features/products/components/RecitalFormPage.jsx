@@ -26,7 +26,7 @@ export function RecitalFormPage({ onSubmit, ...pageProps }) {
         label={t('recite.label')}
         hint={t('recite.hint')}
         multiline
-        rows={7}
+        isTall
       />
     </StackPage>
   );

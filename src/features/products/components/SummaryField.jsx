@@ -20,7 +20,7 @@ export function SummaryField({ form }) {
       placeholder={t('summary.placeholder')}
       hint={hint}
       multiline
-      rows={7}
+      isTall
     />
   );
 }

@@ -24,7 +24,7 @@ export function MonthField({ form }) {
     <InputField
       {...inputProps}
       hint={inputProps.hint ?? (month ? formatDate(month, 'month') : t('editor.monthHint'))}
-      keyboardType="numbers-and-punctuation"
+      keyboardType={Platform.select({ ios: 'numbers-and-punctuation', android: 'phone-pad' })}
       autoCapitalize="none"
       autoCorrect={false}
       trailing={

@@ -23,7 +23,7 @@ export function PhaseCard({ phase }) {
         title={t(`common:phase.${phase}`)}
         subtitle={subtitle}
         accessibilityHint={`${statusLabel}, ${subtitle}`}
-        trailing={<StatusTag label={statusLabel} tone={STATUS_TONES[status]} />}
+        status={<StatusTag label={statusLabel} tone={STATUS_TONES[status]} />}
         onPress={() => navigation.navigate(ROUTES.flowBuilder, { phase })}
       />
       {isComplete(flow) && (
