@@ -6,6 +6,8 @@ import { getIsForeground, subscribeToAppState } from './useIsForeground';
 
 /** Bounds the time that is lost if the app is killed in the foreground. */
 const CHECKPOINT_INTERVAL_MS = 30_000;
+/** Checkpoints keep real intervals far below this, so a longer one means that the clock jumped. */
+const MAX_INTERVAL_MS = 3_600_000;
 
 /** Logs the time during which the calling screen is focused and the app is in the foreground. */
 export function useStudyClock({ skillId, refId = null, course = null, isEnabled = true }) {
@@ -18,7 +20,7 @@ export function useStudyClock({ skillId, refId = null, course = null, isEnabled 
 
       function logElapsedTime() {
         const now = Date.now();
-        if (startTimestamp !== null) {
+        if (startTimestamp !== null && now - startTimestamp <= MAX_INTERVAL_MS) {
           dispatch(logDrillTime({ skillId, refId, course }, startTimestamp, now));
         }
         startTimestamp = getIsForeground() ? now : null;

@@ -8,26 +8,24 @@ import { useServices } from '../../hooks/useServices';
 import { markDrillFinished } from '../../stores/finishedDrillDates';
 import { correctRoundToMissed, drawNextReply, recordRound } from '../../stores/rounds';
 
+/** Keeps the screen's transition out of the first round when a session starts on opening. */
+const START_DELAY_MS = 900;
+
 /**
- * Runs a ten-round session. `stage` is 'idle', 'prompt', 'voided', 'revealed' or 'finished'.
- * `prompt` is the latest `{ reply, startTimestamp }`, and a result is `{ reply, round }`.
+ * Runs a ten-round session. `stage` is 'idle', 'starting', 'prompt', 'voided', 'revealed' or
+ * 'finished'. `prompt` is the latest `{ reply, startTimestamp }`; a result is `{ reply, round }`.
  */
 export function useComebackSession({ startImmediately }) {
   const dispatch = useDispatch();
   const { haptics } = useServices();
   const answeredPromptRef = useRef(null);
-
-  function drawPrompt(previousPrompt) {
-    const reply = dispatch(drawNextReply(previousPrompt?.reply.stepId));
-    return { reply, startTimestamp: Date.now() };
-  }
-
-  const [stage, setStage] = useState(startImmediately ? 'prompt' : 'idle');
-  const [prompt, setPrompt] = useState(() => (startImmediately ? drawPrompt(null) : null));
+  const [stage, setStage] = useState(startImmediately ? 'starting' : 'idle');
+  const [prompt, setPrompt] = useState(null);
   const [results, setResults] = useState([]);
 
   function startRound() {
-    setPrompt(drawPrompt(prompt));
+    const reply = dispatch(drawNextReply(prompt?.reply.stepId));
+    setPrompt({ reply, startTimestamp: Date.now() });
     setStage('prompt');
   }
 
@@ -61,7 +59,15 @@ export function useComebackSession({ startImmediately }) {
 
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  if (stage === 'prompt' && !(isFocused && isForeground)) setStage('voided');
+  const isTimed = stage === 'starting' || stage === 'prompt';
+  if (isTimed && !(isFocused && isForeground)) setStage('voided');
+
+  const handleStartDelay = useEffectEvent(startRound);
+  useEffect(() => {
+    if (stage !== 'starting') return undefined;
+    const timer = setTimeout(() => handleStartDelay(), START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [stage]);
 
   const handleTimeout = useEffectEvent(() => answerRound(false));
   useEffect(() => {

@@ -1,61 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Button, Row, sizes, Typography } from '../../../design-system';
+import { Button, Row } from '../../../design-system';
 import { useLocale } from '../../../i18n';
+import { AdvanceControls } from './AdvanceControls';
 
 export function SessionControls({ session }) {
   const { t } = useLocale('comeback');
   const navigation = useNavigation();
-  const { stage, results } = session;
+  const { stage, results, startSession, continueSession } = session;
 
   if (stage === 'idle') {
-    return <Button size="thumb" label={t('common:action.start')} onPress={session.startSession} />;
+    return (
+      <AdvanceControls
+        label={t('common:action.start')}
+        onPress={startSession}
+        hint={t('startHint')}
+      />
+    );
   }
   if (stage === 'voided') {
-    return <Button size="thumb" label={t('voided.continue')} onPress={session.continueSession} />;
-  }
-  if (stage === 'prompt') {
     return (
-      <Row align="stretch">
-        <Button
-          fill
-          size="thumb"
-          kind="outline"
-          icon="close"
-          label={t('missed')}
-          onPress={() => session.answerRound(false)}
-        />
-        <Button
-          fill
-          size="thumb"
-          icon="check"
-          label={t('recalled')}
-          onPress={() => session.answerRound(true)}
-        />
-      </Row>
+      <AdvanceControls
+        label={t('voided.continue')}
+        onPress={continueSession}
+        hint={t('startHint')}
+      />
     );
   }
-  if (stage === 'finished') {
+  if (stage === 'revealed') {
+    const { recalled } = results[results.length - 1].round;
     return (
-      <Row align="stretch">
-        <Button
-          fill
-          kind="soft"
-          label={t('common:action.done')}
-          onPress={() => navigation.goBack()}
-        />
-        <Button fill label={t('again')} onPress={session.startSession} />
-      </Row>
-    );
-  }
-
-  // "Next" sits above where the answer buttons were, so a tap just after the timeout cannot skip
-  // the reveal.
-  const { recalled } = results[results.length - 1].round;
-  return (
-    <>
-      <Button size="thumb" label={t('common:action.next')} onPress={session.continueSession} />
-      <Row style={styles.answerSlot}>
+      <AdvanceControls
+        label={t('common:action.next')}
+        onPress={continueSession}
+        hint={recalled ? t('correctionHint') : t('missHint')}
+      >
         {recalled && (
           <Button
             kind="outline"
@@ -64,20 +42,38 @@ export function SessionControls({ session }) {
             onPress={session.correctToMissed}
           />
         )}
-        <Typography
-          variant="caption"
-          color="muted"
-          align={recalled ? 'left' : 'center'}
-          style={styles.hint}
-        >
-          {recalled ? t('correctionHint') : t('missHint')}
-        </Typography>
-      </Row>
-    </>
+      </AdvanceControls>
+    );
+  }
+  if (stage === 'finished') {
+    return (
+      <AdvanceControls label={t('again')} onPress={startSession}>
+        <Button
+          fill
+          kind="soft"
+          label={t('common:action.done')}
+          onPress={() => navigation.goBack()}
+        />
+      </AdvanceControls>
+    );
+  }
+
+  const answerProps = { fill: true, size: 'thumb', disabled: stage === 'starting' };
+  return (
+    <Row align="stretch">
+      <Button
+        {...answerProps}
+        kind="outline"
+        icon="close"
+        label={t('missed')}
+        onPress={() => session.answerRound(false)}
+      />
+      <Button
+        {...answerProps}
+        icon="check"
+        label={t('recalled')}
+        onPress={() => session.answerRound(true)}
+      />
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  answerSlot: { minHeight: sizes.floatingButton },
-  hint: { flex: 1 },
-});

@@ -34,6 +34,9 @@ export function QuickComebackScreen({ route }) {
         <RoundTrack results={results} position={results.length + (stage === 'revealed' ? 0 : 1)} />
       )}
       {stage === 'idle' && <Introduction canStart={canStart} />}
+      {stage === 'starting' && (
+        <EmptyView icon="comeback" title={t('getReady')} message={t('introduction.title')} />
+      )}
       {stage === 'prompt' && <Prompt prompt={prompt} />}
       {stage === 'voided' && (
         <EmptyView icon="pause" title={t('voided.title')} message={t('voided.message')} />

@@ -107,3 +107,21 @@ test('time in the background is not logged as study', async () => {
   const { dailyTotals } = await readStoredState(services);
   expect(dailyTotals['2027-01-08'].secondsBySkill).toEqual({ comeback: 65 });
 });
+
+test("a session opened from Home times its first round from the objection's appearance", async () => {
+  const services = await renderApp({ actions: [buildFlow()] });
+  await press(/Start 10 rounds/);
+  await advanceTime(900);
+  await advanceTime(500);
+  await press('Recalled');
+
+  expect(await readRounds(services)).toMatchObject([{ responseMs: 500 }]);
+});
+
+test('a clock that jumps forward is not logged as study', async () => {
+  const services = await startSession();
+  jest.setSystemTime(new Date(2027, 0, 8, 15));
+  await press('Back');
+
+  expect(await readStoredLog(services, 'sessions', '2027-01')).toEqual([]);
+});
