@@ -25,7 +25,13 @@ export function DialogProvider({ children }) {
       const actions = [{ value: true, label: confirmLabel, kind }];
       return (await choose({ ...options, actions })) === true;
     }
-    return { choose, confirm };
+    function dismissAll() {
+      setQueue(requests => {
+        requests.forEach(request => request.resolve(null));
+        return [];
+      });
+    }
+    return { choose, confirm, dismissAll };
   }, []);
 
   function closeDialog(value) {

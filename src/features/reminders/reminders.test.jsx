@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { buildFlow } from '../../../test/support/practiceActions';
 import {
   changeAppState,
   press,
@@ -152,4 +153,28 @@ describe('pressing a notification', () => {
     await press('Back');
     expect(screen.getByTestId('today-card')).toBeVisible();
   });
+});
+
+test('the weekly nudge closes an open drill', async () => {
+  await renderApp({ services, actions: [buildFlow()] });
+  for (const name of ['Learn', 'Situation practice', 'Read aloud']) await press(name);
+  await pressNotification('weekly');
+
+  expect(screen.queryByLabelText('Auto-play', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a press dismisses an open question', async () => {
+  await renderApp({ services });
+  await press('Settings');
+  await press('Delete account');
+  await pressNotification('daily');
+
+  expect(screen.queryByText('Delete your account?')).toBeNull();
+});
+
+test('reminders that came from a backup ask for the missing permission', async () => {
+  services.reminders.hasPermission.mockResolvedValue(false);
+  await renderApp({ services, actions: [DAILY_REMINDER_ON] });
+
+  expect(services.reminders.requestPermission).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
-import { useReminderNavigation, useReminderScheduling } from '../hooks';
+import { useReminderNavigation } from '../useReminderNavigation';
+import { useReminderScheduling } from '../useReminderScheduling';
 
 export function ReminderEffects() {
   useReminderScheduling();

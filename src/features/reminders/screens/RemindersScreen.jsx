@@ -14,7 +14,7 @@ import { WEEKLY_REMINDER_TIME } from '../../../domain/reminders';
 import { useServices } from '../../../hooks/useServices';
 import { useSetting } from '../../../hooks/useSetting';
 import { useLocale } from '../../../i18n';
-import { useNotificationPermission } from '../hooks';
+import { useNotificationPermission } from '../useNotificationPermission';
 
 export function RemindersScreen() {
   const { t } = useLocale('reminders');
