@@ -3,12 +3,14 @@ import { createMemoryStorage } from '../../test/support/createMemoryStorage';
 import { createTestServices } from '../../test/support/createTestServices';
 import { buildFlow } from '../../test/support/practiceActions';
 import {
+  advanceTime,
   changeAppState,
   press,
   readStoredState,
   renderApp,
   typeText,
 } from '../../test/support/renderApp';
+import { parseBackup } from '../domain/backup/parseBackup';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -85,7 +87,7 @@ test('a failed write shows the banner instead of "Saved"', async () => {
   expect(screen.queryByText('Saved')).toBeNull();
 });
 
-test('a render error shows a recovery screen that leads back to the app', async () => {
+async function causeRenderError() {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const services = await renderApp({ actions: [buildFlow()] });
   services.keepAwake.activate.mockImplementation(() => {
@@ -95,6 +97,20 @@ test('a render error shows a recovery screen that leads back to the app', async 
   await press('Situation practice');
   await press('Read aloud');
   consoleError.mockRestore();
+  return services;
+}
+
+test('the export after a render error is a backup that can be restored', async () => {
+  const services = await causeRenderError();
+  await press('Export stored data');
+  await advanceTime(1000);
+
+  const [{ content }] = services.files.shareTextFile.mock.lastCall;
+  expect((await parseBackup(content)).tables.flows).toHaveLength(1);
+});
+
+test('a render error shows a recovery screen that leads back to the app', async () => {
+  await causeRenderError();
   expect(screen.getByText('Something went wrong')).toBeVisible();
 
   await press('Retry');

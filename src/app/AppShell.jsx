@@ -1,7 +1,9 @@
+import { useDispatch } from 'react-redux';
 import { DialogProvider } from '../components/DialogProvider';
 import { ToastHost } from '../design-system';
 import { useSetting } from '../hooks/useSetting';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { exportBackup } from '../stores/backup';
 import { AppearanceProvider } from './AppearanceProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { WriteFailureBanner } from './WriteFailureBanner';
@@ -10,10 +12,12 @@ import { WriteFailureBanner } from './WriteFailureBanner';
 export function AppShell() {
   const [language] = useSetting('language');
   const [theme] = useSetting('theme');
+  const dispatch = useDispatch();
+  const createBackupText = async () => (await dispatch(exportBackup())).text;
   return (
     <AppearanceProvider languageSetting={language} themeSetting={theme}>
       <WriteFailureBanner>
-        <ErrorBoundary>
+        <ErrorBoundary createBackupText={createBackupText}>
           <DialogProvider>
             <RootNavigator />
           </DialogProvider>

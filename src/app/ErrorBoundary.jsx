@@ -14,6 +14,7 @@ export class ErrorBoundary extends Component {
     return (
       <RecoveryScreen
         failureCode="render_failed"
+        createBackupText={this.props.createBackupText}
         onRetry={() => this.setState({ hasFailed: false })}
       />
     );

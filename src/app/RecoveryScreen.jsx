@@ -7,8 +7,11 @@ import { useServices } from '../hooks/useServices';
 import { useLocale } from '../i18n';
 import { dumpStorage } from '../stores/persistence/dumpStorage';
 
-/** Explains a failed launch or render. It only reads from storage. */
-export function RecoveryScreen({ failureCode, onRetry }) {
+/**
+ * Explains a failed launch or render, and writes nothing. It exports a restorable backup if it is
+ * given `createBackupText`, and otherwise the raw stored values.
+ */
+export function RecoveryScreen({ failureCode, onRetry, createBackupText }) {
   const { t } = useLocale();
   const { storage, files } = useServices();
   const [exportStatus, setExportStatus] = useState('idle');
@@ -17,9 +20,9 @@ export function RecoveryScreen({ failureCode, onRetry }) {
     setExportStatus('busy');
     try {
       await files.shareTextFile({
-        name: `urigeiko-storage-${toLocalDate(Date.now())}.json`,
+        name: `urigeiko-${createBackupText ? 'backup' : 'storage'}-${toLocalDate(Date.now())}.json`,
         mimeType: 'application/json',
-        content: await dumpStorage(storage),
+        content: await (createBackupText?.() ?? dumpStorage(storage)),
       });
       setExportStatus('idle');
     } catch {

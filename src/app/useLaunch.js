@@ -6,7 +6,7 @@ import { StorageError } from '../stores/persistence/StorageError';
 export function useLaunch(services) {
   const [result, setResult] = useState({ store: null, failureCode: null });
 
-  const launch = useCallback(async () => {
+  const loadStore = useCallback(async () => {
     try {
       setResult({ store: await openStore(services), failureCode: null });
     } catch (error) {
@@ -16,13 +16,13 @@ export function useLaunch(services) {
   }, [services]);
 
   useEffect(() => {
-    launch();
-  }, [launch]);
+    loadStore();
+  }, [loadStore]);
 
   function retryLaunch() {
     // Removing the recovery screen prevents a second tap from opening a second store.
     setResult({ store: null, failureCode: null });
-    launch();
+    loadStore();
   }
 
   return { ...result, retryLaunch };
