@@ -100,7 +100,17 @@ module.exports = [
   {
     files: ['index.js', 'src/**'],
     ignores: TEST_FILES,
-    rules: { ...HERMES_RULES, 'no-console': 'error' },
+    rules: {
+      ...HERMES_RULES,
+      'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name="maxLength"]',
+          message: 'maxLength breaks Japanese input. Validate the length instead.',
+        },
+      ],
+    },
   },
   {
     files: ['*.config.{js,mjs}', '{server,scripts,bench,test}/**', 'dev/server/**', ...TEST_FILES],

@@ -60,3 +60,10 @@ export const SKILL_ROUTES = {
   comeback: ROUTES.quickComeback,
   product: ROUTES.products,
 };
+
+/** The screen of each week of a product's programme. */
+export const PRODUCT_WEEK_ROUTES = {
+  1: ROUTES.productSummary,
+  2: ROUTES.productReadAloud,
+  3: ROUTES.productRecite,
+};

@@ -7,7 +7,6 @@ export const ICON_GLYPHS = {
   back: 'arrow-left',
   birthYear: 'cake-variant-outline',
   bonus: 'gift-outline',
-  book: 'book-outline',
   calendar: 'calendar-blank-outline',
   camera: 'camera-outline',
   check: 'check',

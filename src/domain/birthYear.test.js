@@ -1,7 +1,8 @@
-import { createBirthYearRule, parseBirthYear } from './birthYear';
+import { createBirthYearRule } from './birthYear';
+import { parseYear } from './year';
 
 test.each(['1995', '１９９５', ' 1995年 ', '平成7年', 'H7'])('"%s" is 1995', text => {
-  expect(parseBirthYear(text)).toBe(1995);
+  expect(parseYear(text)).toBe(1995);
 });
 
 test('a blank birth year is allowed', () => {

@@ -3,23 +3,21 @@
 // `RoundTotals.responseMs` is the sum over recalled rounds only.
 import { sumBy } from './collections';
 
-export const EMPTY_ROUND_TOTALS = { count: 0, recalledCount: 0, responseMs: 0 };
+const EMPTY_ROUND_TOTALS = { count: 0, recalledCount: 0, responseMs: 0 };
 
 function ensureDay(totalsByDate, date) {
   totalsByDate[date] ??= { id: date, secondsBySkill: {}, roundsByPhase: {} };
   return totalsByDate[date];
 }
 
-/** Mutates `totalsByDate`. `sign` is 1 to add `session` and -1 to subtract it. */
-export function accumulateSession(totalsByDate, session, sign) {
+function accumulateSession(totalsByDate, session, sign) {
   const { secondsBySkill } = ensureDay(totalsByDate, session.date);
   secondsBySkill[session.skillId] = (secondsBySkill[session.skillId] ?? 0) + sign * session.seconds;
   if (secondsBySkill[session.skillId] === 0) delete secondsBySkill[session.skillId];
   removeDayIfEmpty(totalsByDate, session.date);
 }
 
-/** Mutates `totalsByDate`. `sign` is 1 to add `round` and -1 to subtract it. */
-export function accumulateRound(totalsByDate, round, sign) {
+function accumulateRound(totalsByDate, round, sign) {
   const { roundsByPhase } = ensureDay(totalsByDate, round.date);
   roundsByPhase[round.phase] ??= { ...EMPTY_ROUND_TOTALS };
   const totals = roundsByPhase[round.phase];
@@ -39,11 +37,17 @@ function removeDayIfEmpty(totalsByDate, date) {
   }
 }
 
+/** Mutates `totalsByDate` to add (`sign` 1) or subtract (-1) `records` of the log `table`. */
+export function accumulateLog(totalsByDate, table, records, sign = 1) {
+  const accumulateRecord = table === 'sessions' ? accumulateSession : accumulateRound;
+  records.forEach(record => accumulateRecord(totalsByDate, record, sign));
+}
+
 /** Returns the daily totals records of complete logs. */
 export function computeDailyTotals({ sessions, rounds }) {
   const totalsByDate = {};
-  sessions.forEach(session => accumulateSession(totalsByDate, session, 1));
-  rounds.forEach(round => accumulateRound(totalsByDate, round, 1));
+  accumulateLog(totalsByDate, 'sessions', sessions);
+  accumulateLog(totalsByDate, 'rounds', rounds);
   return Object.values(totalsByDate);
 }
 

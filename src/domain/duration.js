@@ -1,3 +1,5 @@
+import { normalizeNumericText } from './numericText';
+
 const NUMBER = '(\\d+(?:\\.\\d+)?)';
 const CLOCK_PATTERN = /^(\d{1,2}):([0-5]\d)$/;
 const UNIT_PATTERN = new RegExp(
@@ -10,10 +12,7 @@ const THOUSANDS_SEPARATOR = /,(?=\d{3})/g;
  * minutes. Returns NaN for blank or other text.
  */
 export function parseMinutes(text) {
-  const normalizedText = text
-    .normalize('NFKC')
-    .trim()
-    .toLowerCase()
+  const normalizedText = normalizeNumericText(text)
     .replace(THOUSANDS_SEPARATOR, '')
     .replace('時間半', '時間30分');
   const match = CLOCK_PATTERN.exec(normalizedText) ?? UNIT_PATTERN.exec(normalizedText);

@@ -1,6 +1,6 @@
-import { parseBirthYear as parseYear } from './birthYear';
 import { createMonth } from './month';
 import { normalizeNumericText } from './numericText';
+import { parseYear } from './year';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(

@@ -4,7 +4,7 @@ import { countCharacters, detectLanguage } from './text';
 export const PLAYBACK_SPEEDS = [0.75, 1, 1.25, 1.5];
 
 const SPOKEN_CHARACTERS_PER_SECOND = { en: 14, ja: 6 };
-const THINKING_TIME_MS = 2000;
+const RECALL_DELAY_MS = 2000;
 
 export function toConversationLines(replies) {
   return replies.flatMap(({ stepId, customerLine, reply }) => [
@@ -17,7 +17,7 @@ export function toConversationLines(replies) {
 export function getAnswerGapMs(text, speed) {
   const speakingMs =
     (1000 * countCharacters(text)) / SPOKEN_CHARACTERS_PER_SECOND[detectLanguage(text)];
-  return Math.round(THINKING_TIME_MS + speakingMs / speed);
+  return Math.round(RECALL_DELAY_MS + speakingMs / speed);
 }
 
 /** `status` is 'playing', 'paused' or 'finished'. `passCount` counts arrivals at the end. */

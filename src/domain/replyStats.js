@@ -6,7 +6,7 @@ import { countDaysBetween, shiftDate } from './calendar';
 const SLOW_RESPONSE_MS = 2000;
 const RECENT_DAY_COUNT = 7;
 
-const DRAW_WEIGHTS = { base: 1, unpractised: 3, slow: 2.5, missed: 5, fullyFaded: 15 };
+const DRAW_WEIGHTS = { base: 1, unpractised: 3, slow: 2.5, missed: 5, forgettingFactor: 15 };
 
 // Only a day's first round is a review, so FSRS's same-day steps do not apply.
 const scheduler = fsrs({ enable_short_term: false });
@@ -58,7 +58,7 @@ export function getDrawWeight(stats, today) {
   const recallProbability = scheduler.forgetting_curve(elapsedDays, stats.stability);
   return (
     DRAW_WEIGHTS.base +
-    DRAW_WEIGHTS.fullyFaded * (1 - recallProbability) +
+    DRAW_WEIGHTS.forgettingFactor * (1 - recallProbability) +
     (stats.lastRating === Rating.Again ? DRAW_WEIGHTS.missed : 0) +
     (stats.lastRating === Rating.Hard ? DRAW_WEIGHTS.slow : 0)
   );

@@ -9,7 +9,7 @@ import { useServices } from './useServices';
 export function usePlayback({ lines, speed, isAutoPlay, isLoop, isHandsFree, onFinish }) {
   const { speech, keepAwake } = useServices();
   const shouldAdvance = isAutoPlay || isHandsFree;
-  const [state, send] = useReducer(reducePlayback, shouldAdvance, createPlaybackState);
+  const [state, sendEvent] = useReducer(reducePlayback, shouldAdvance, createPlaybackState);
   const { lineIndex, passCount } = state;
   const { text, speaker } = lines[lineIndex];
   const lineCount = lines.length;
@@ -18,7 +18,7 @@ export function usePlayback({ lines, speed, isAutoPlay, isLoop, isHandsFree, onF
   const isSpeaking = isPlaying && !isAwaitingAnswer;
 
   const handleLineSpoken = useEffectEvent(() =>
-    send({ type: 'lineSpoken', lineCount, shouldAdvance, shouldLoop: isLoop }),
+    sendEvent({ type: 'lineSpoken', lineCount, shouldAdvance, shouldLoop: isLoop }),
   );
   const handlePassFinished = useEffectEvent(onFinish);
 
@@ -30,9 +30,9 @@ export function usePlayback({ lines, speed, isAutoPlay, isLoop, isHandsFree, onF
       outcome => {
         if (!isCurrent) return;
         if (outcome === 'finished') handleLineSpoken();
-        else send({ type: 'pause' });
+        else sendEvent({ type: 'pause' });
       },
-      () => isCurrent && send({ type: 'voiceFailed' }),
+      () => isCurrent && sendEvent({ type: 'voiceFailed' }),
     );
     return () => {
       isCurrent = false;
@@ -42,7 +42,7 @@ export function usePlayback({ lines, speed, isAutoPlay, isLoop, isHandsFree, onF
 
   useEffect(() => {
     if (!isAwaitingAnswer) return undefined;
-    const timer = setTimeout(() => send({ type: 'gapElapsed' }), getAnswerGapMs(text, speed));
+    const timer = setTimeout(() => sendEvent({ type: 'gapElapsed' }), getAnswerGapMs(text, speed));
     return () => clearTimeout(timer);
   }, [isAwaitingAnswer, text, speed]);
 
@@ -61,7 +61,7 @@ export function usePlayback({ lines, speed, isAutoPlay, isLoop, isHandsFree, onF
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   useEffect(() => {
-    if (!isFocused || !isForeground) send({ type: 'pause' });
+    if (!isFocused || !isForeground) sendEvent({ type: 'pause' });
   }, [isFocused, isForeground]);
 
   return {
@@ -70,8 +70,8 @@ export function usePlayback({ lines, speed, isAutoPlay, isLoop, isHandsFree, onF
     isAwaitingAnswer,
     isFinished: state.status === 'finished',
     isVoiceMissing: state.isVoiceMissing,
-    play: () => send({ type: 'play' }),
-    pause: () => send({ type: 'pause' }),
-    seek: targetIndex => send({ type: 'seek', lineIndex: targetIndex, lineCount }),
+    play: () => sendEvent({ type: 'play' }),
+    pause: () => sendEvent({ type: 'pause' }),
+    seek: targetIndex => sendEvent({ type: 'seek', lineIndex: targetIndex, lineCount }),
   };
 }

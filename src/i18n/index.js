@@ -1,2 +1,2 @@
-export { createI18n, LANGUAGES, resolveLanguage } from './createI18n';
+export { LANGUAGES, resolveLanguage } from './createI18n';
 export { createLocales, LocaleContext, useLocale } from './useLocale';

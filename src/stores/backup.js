@@ -5,7 +5,7 @@ import { forEachBatch } from '../domain/backup/forEachBatch';
 import { parseBackup } from '../domain/backup/parseBackup';
 import { BACKUP_TABLE_NAMES } from '../domain/backup/recordParsers';
 import { serializeBackup } from '../domain/backup/serializeBackup';
-import { accumulateRound, accumulateSession } from '../domain/dailyTotals';
+import { accumulateLog } from '../domain/dailyTotals';
 import { selectPendingDeletion } from './account';
 import { LOG_NAMES } from './persistence/format';
 import { StorageError } from './persistence/StorageError';
@@ -76,10 +76,8 @@ export async function readBackupFile(file, onProgress) {
 }
 
 async function recomputeDailyTotals({ sessions, rounds }, onProgress) {
-  const accumulators = { sessions: accumulateSession, rounds: accumulateRound };
   const totalsByDate = {};
-  const addRecords = (records, table) =>
-    records.forEach(record => accumulators[table](totalsByDate, record, 1));
+  const addRecords = (records, table) => accumulateLog(totalsByDate, table, records);
   await forEachBatch({ sessions, rounds }, addRecords, onProgress);
   return Object.values(totalsByDate);
 }

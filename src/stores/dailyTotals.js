@@ -1,9 +1,7 @@
 import { createNextState } from '@reduxjs/toolkit';
 import { copyRecordMap } from '../domain/collections';
-import { accumulateRound, accumulateSession } from '../domain/dailyTotals';
+import { accumulateLog } from '../domain/dailyTotals';
 import { logChanged } from './persistence/actions';
-
-const ACCUMULATORS = { sessions: accumulateSession, rounds: accumulateRound };
 
 function reducer(state = {}, action) {
   if (!logChanged.match(action)) return state;
@@ -17,8 +15,8 @@ function reducer(state = {}, action) {
     delete otherDays[date];
   }
   const updatedDays = createNextState(changedDays, draft => {
-    removed.forEach(record => ACCUMULATORS[table](draft, record, -1));
-    added.forEach(record => ACCUMULATORS[table](draft, record, 1));
+    accumulateLog(draft, table, removed, -1);
+    accumulateLog(draft, table, added);
   });
   return Object.assign(otherDays, updatedDays);
 }

@@ -7,7 +7,7 @@ import { PageList } from '../PageList';
 import { SpeechBubble } from '../SpeechBubble';
 
 /** How much of the previous line stays in view above the current one, in points. */
-const PREVIOUS_LINE_PEEK = 96;
+const SCROLL_OFFSET = 96;
 
 /** The lines, scrolled to the current one. Hands-free mode hides a reply until it is spoken. */
 export function Transcript({ lines, playback, isHandsFree }) {
@@ -19,7 +19,7 @@ export function Transcript({ lines, playback, isHandsFree }) {
   useEffect(() => {
     listRef.current?.scrollToIndex({
       index: lineIndex,
-      viewOffset: -PREVIOUS_LINE_PEEK,
+      viewOffset: -SCROLL_OFFSET,
       animated: !isMotionReduced,
     });
   }, [lineIndex, isMotionReduced]);

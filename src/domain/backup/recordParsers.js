@@ -43,12 +43,12 @@ const parseCourse = createEnumParser(COURSES);
 const parsePhase = createEnumParser(PHASES);
 const parseSkillId = createEnumParser(SKILL_IDS);
 const parseCount = createIntegerParser(0, MAX_COUNT);
-const parseAmount = createIntegerParser(0, MAX_AMOUNT);
+const parseStoredAmount = createIntegerParser(0, MAX_AMOUNT);
 const parseScore = createNumberParser(0, 1);
 const parseTitle = createTextParser(TEXT_LIMITS.title, { isRequired: true });
 const parseLine = createTextParser(TEXT_LIMITS.line, { isRequired: true });
 const parseNote = createTextParser(TEXT_LIMITS.note);
-const parseMonth = createStringParser(
+const parseStoredMonth = createStringParser(
   text => /^(19|20)\d\d-(0[1-9]|1[0-2])$/.test(text),
   'impossibleDate',
 );
@@ -194,22 +194,22 @@ export const RECORD_PARSERS = {
 
   salaryMonths: createRecordParser({
     id: parseId,
-    month: parseMonth,
-    gross: parseAmount,
-    base: parseAmount,
-    allowances: parseAmount,
-    incentive: parseAmount,
-    deductions: parseAmount,
-    takeHome: parseAmount,
+    month: parseStoredMonth,
+    gross: parseStoredAmount,
+    base: parseStoredAmount,
+    allowances: parseStoredAmount,
+    incentive: parseStoredAmount,
+    deductions: parseStoredAmount,
+    takeHome: parseStoredAmount,
     source: createEnumParser(['manual', 'ocr']),
   }),
 
   bonuses: createRecordParser({
     id: parseId,
-    month: parseMonth,
+    month: parseStoredMonth,
     label: createTextParser(TEXT_LIMITS.title),
-    gross: parseAmount,
-    takeHome: parseAmount,
+    gross: parseStoredAmount,
+    takeHome: parseStoredAmount,
   }),
 
   finishedDrillDates: createRecordParser({ id: parseDate }),

@@ -1,10 +1,4 @@
-import { ROUTES, SKILL_ROUTES } from '../../components/routes';
-
-const PRODUCT_WEEK_ROUTES = {
-  1: ROUTES.productSummary,
-  2: ROUTES.productReadAloud,
-  3: ROUTES.productRecite,
-};
+import { PRODUCT_WEEK_ROUTES, ROUTES, SKILL_ROUTES } from '../../components/routes';
 
 /** Returns the `icon` of a suggestion, and the `route` and `params` at which its practice starts. */
 export function getSuggestionTarget({ kind, phase, product, skillId }) {

@@ -17,12 +17,12 @@ export function useDrillSummaries() {
   const productCount = useFocusedSelector(
     state => selectProducts(state).filter(product => product.currentWeek !== 'done').length,
   );
-  const summarize = (skillId, count) =>
+  const formatSummary = (skillId, count) =>
     count > 0 ? t(`waiting.${skillId}`, { count }) : t(`about.${skillId}`);
   return {
-    comeback: summarize('comeback', dueCount),
+    comeback: formatSummary('comeback', dueCount),
     steps: t('about.steps', { stepCount: listStepCards(language, course).length }),
-    industry: summarize('industry', queuedCount),
-    product: summarize('product', productCount),
+    industry: formatSummary('industry', queuedCount),
+    product: formatSummary('product', productCount),
   };
 }

@@ -1,8 +1,8 @@
-import { ROUTES } from '../../components/routes';
+import { PRODUCT_WEEK_ROUTES } from '../../components/routes';
 
 /** The screen and icon of each week's task. */
 export const WEEK_TASKS = {
-  1: { route: ROUTES.productSummary, icon: 'edit' },
-  2: { route: ROUTES.productReadAloud, icon: 'speaker' },
-  3: { route: ROUTES.productRecite, icon: 'hide' },
+  1: { route: PRODUCT_WEEK_ROUTES[1], icon: 'edit' },
+  2: { route: PRODUCT_WEEK_ROUTES[2], icon: 'speaker' },
+  3: { route: PRODUCT_WEEK_ROUTES[3], icon: 'hide' },
 };

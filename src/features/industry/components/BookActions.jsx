@@ -4,7 +4,7 @@ import { ROUTES } from '../../../components/routes';
 import { Button, Row } from '../../../design-system';
 import { useLocale } from '../../../i18n';
 import { selectTimedBookId } from '../../../stores/bookTimer';
-import { useStartTimer } from '../hooks';
+import { useStartTimer } from '../timerHooks';
 
 export function BookActions({ bookId }) {
   const { t } = useLocale('industry');

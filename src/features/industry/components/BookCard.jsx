@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../../components/routes';
 import { Card, Icon, Row, Stack, StatusTag, Typography } from '../../../design-system';
 import { useLocale } from '../../../i18n';
-import { useAnswerCounts } from '../hooks';
+import { useAnswerCounts } from '../useAnswerCounts';
 import { BookCover } from './BookCover';
 
 export function BookCard({ book }) {

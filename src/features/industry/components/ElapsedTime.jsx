@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Typography } from '../../../design-system';
 import { toMinutes } from '../../../domain/studyTime';
-import { useElapsedSeconds } from '../hooks';
+import { useElapsedSeconds } from '../timerHooks';
 
 /** Formats as 'MM:SS', or as 'H:MM:SS' from one hour. */
 function formatClock(totalSeconds) {

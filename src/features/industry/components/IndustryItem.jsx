@@ -3,7 +3,7 @@ import { ROUTES } from '../../../components/routes';
 import { listQuizItems } from '../../../content/industries';
 import { MenuItem, StatusTag } from '../../../design-system';
 import { useLocale } from '../../../i18n';
-import { useAnswerCounts } from '../hooks';
+import { useAnswerCounts } from '../useAnswerCounts';
 
 export function IndustryItem({ industry }) {
   const { t } = useLocale('industry');

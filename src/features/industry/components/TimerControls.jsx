@@ -3,7 +3,7 @@ import { Button, Row } from '../../../design-system';
 import { isRunning } from '../../../domain/bookTimer';
 import { useLocale } from '../../../i18n';
 import { pauseBookTimer } from '../../../stores/bookTimer';
-import { useBookTimer, useStartTimer } from '../hooks';
+import { useBookTimer, useStartTimer } from '../timerHooks';
 
 export function TimerControls({ bookId, size, onFinish }) {
   const { t } = useLocale('industry');

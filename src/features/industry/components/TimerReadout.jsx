@@ -1,7 +1,7 @@
 import { Row, Stack, StatusTag } from '../../../design-system';
 import { isRunning } from '../../../domain/bookTimer';
 import { useLocale } from '../../../i18n';
-import { useBookTimer } from '../hooks';
+import { useBookTimer } from '../timerHooks';
 import { ElapsedTime } from './ElapsedTime';
 
 /** The time and whether it is running: large and centred or, with `isCompact`, on one line. */

@@ -8,7 +8,7 @@ import { ShortenPage } from '../components/ShortenPage';
 import { TimerCard } from '../components/TimerCard';
 import { TimerControls } from '../components/TimerControls';
 import { TimerReadout } from '../components/TimerReadout';
-import { useFinishTimer } from '../hooks';
+import { useFinishTimer } from '../timerHooks';
 
 export function BookTimerScreen({ route }) {
   const { t, language } = useLocale('industry');

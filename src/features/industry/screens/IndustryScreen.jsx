@@ -4,7 +4,7 @@ import { getBook, getIndustry, listQuizItems } from '../../../content/industries
 import { Section, Stack, Typography } from '../../../design-system';
 import { useLocale } from '../../../i18n';
 import { BookCard } from '../components/BookCard';
-import { useAnswerCounts } from '../hooks';
+import { useAnswerCounts } from '../useAnswerCounts';
 
 export function IndustryScreen({ route }) {
   const { t, language } = useLocale('industry');

@@ -2,13 +2,13 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { EditorPage } from '../../../components/EditorPage';
+import { FormChoiceField } from '../../../components/FormChoiceField';
 import { FormTextField } from '../../../components/FormTextField';
 import { PHASES } from '../../../domain/catalog';
 import { useEditedRecord } from '../../../hooks/useEditedRecord';
 import { useLocale } from '../../../i18n';
 import { deleteObjection, saveObjection, selectObjection } from '../../../stores/objections';
 import { selectCourse } from '../../../stores/settings';
-import { PhaseField } from '../components/PhaseField';
 import { StartingPoints } from '../components/StartingPoints';
 import { objectionSchema } from '../schema';
 
@@ -47,7 +47,12 @@ export function ObjectionEditorScreen({ route }) {
         autoFocus={!objection}
         multiline
       />
-      <PhaseField form={form} />
+      <FormChoiceField
+        form={form}
+        name="phase"
+        label={t('editor.phase')}
+        options={PHASES.map(value => ({ value, label: t(`common:phase.${value}`) }))}
+      />
       <FormTextField
         form={form}
         name="reply"

@@ -18,7 +18,8 @@ import {
   Stack,
   useTheme,
 } from '../../../design-system';
-import { createBirthYearRule, parseBirthYear } from '../../../domain/birthYear';
+import { createBirthYearRule } from '../../../domain/birthYear';
+import { parseYear } from '../../../domain/year';
 import { COURSES } from '../../../domain/catalog';
 import { useLocale } from '../../../i18n';
 import { DEFAULT_SETTINGS, settingsChanged } from '../../../stores/settings';
@@ -41,7 +42,7 @@ export function OnboardingScreen({ navigation }) {
   const { field: courseField } = useController({ control: form.control, name: 'course' });
 
   function finishOnboarding({ birthYear, course }) {
-    dispatch(settingsChanged({ onboarded: true, birthYear: parseBirthYear(birthYear), course }));
+    dispatch(settingsChanged({ onboarded: true, birthYear: parseYear(birthYear), course }));
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Card, LineChart, Pill, PillRow, Section, Typography } from '../../../design-system';
+import { Card, LineChart, PillRadioGroup, Section, Typography } from '../../../design-system';
 import { useLocale } from '../../../i18n';
 
 const AXIS_TICKS = {
@@ -24,17 +24,12 @@ export function WeeklyTrend({ weeks }) {
   return (
     <Section title={t('trend.title')}>
       <Card gap="sm">
-        <PillRow role="radiogroup" aria-label={t('trend.title')}>
-          {Object.keys(AXIS_TICKS).map(option => (
-            <Pill
-              key={option}
-              role="radio"
-              label={t(`metric.${option}`)}
-              isOn={option === metric}
-              onPress={() => setMetric(option)}
-            />
-          ))}
-        </PillRow>
+        <PillRadioGroup
+          label={t('trend.title')}
+          options={Object.keys(AXIS_TICKS).map(value => ({ value, label: t(`metric.${value}`) }))}
+          value={metric}
+          onChange={setMetric}
+        />
         {pointTexts.length >= MIN_POINT_COUNT ? (
           <LineChart
             points={points}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { MostMissedSection } from '../../../components/recall/MostMissedSection';
 import { RecallMetrics } from '../../../components/recall/RecallMetrics';
 import { StackPage } from '../../../components/StackPage';
 import { SegmentedControl } from '../../../design-system';
@@ -7,7 +8,6 @@ import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useToday } from '../../../hooks/useToday';
 import { useLocale } from '../../../i18n';
 import { selectDailyTotals } from '../../../stores/dailyTotals';
-import { MostMissed } from '../components/MostMissed';
 import { NoRoundsView } from '../components/NoRoundsView';
 import { PhaseBreakdown } from '../components/PhaseBreakdown';
 import { WeeklyTrend } from '../components/WeeklyTrend';
@@ -43,7 +43,7 @@ export function ProgressScreen() {
         <NoRoundsView />
       )}
       {hasRounds && <PhaseBreakdown phases={phases} />}
-      <MostMissed />
+      <MostMissedSection limit={5} formatMisses={counts => t('missRatio', counts)} />
     </StackPage>
   );
 }

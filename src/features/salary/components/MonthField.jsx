@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { useState } from 'react';
 import { IconAction, InputField, useAnnouncement } from '../../../design-system';
 import { shiftMonth } from '../../../domain/month';

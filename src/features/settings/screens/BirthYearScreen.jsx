@@ -3,7 +3,8 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { BirthYearField } from '../../../components/BirthYearField';
 import { EditorPage } from '../../../components/EditorPage';
-import { createBirthYearRule, parseBirthYear } from '../../../domain/birthYear';
+import { createBirthYearRule } from '../../../domain/birthYear';
+import { parseYear } from '../../../domain/year';
 import { useSetting } from '../../../hooks/useSetting';
 import { useLocale } from '../../../i18n';
 import { settingsChanged } from '../../../stores/settings';
@@ -19,7 +20,7 @@ export function BirthYearScreen() {
     <EditorPage
       title={t('birthYear.label')}
       form={form}
-      createSaveAction={values => settingsChanged({ birthYear: parseBirthYear(values.birthYear) })}
+      createSaveAction={values => settingsChanged({ birthYear: parseYear(values.birthYear) })}
     >
       <BirthYearField form={form} />
     </EditorPage>

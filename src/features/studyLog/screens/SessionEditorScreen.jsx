@@ -4,6 +4,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useForm } from 'react-hook-form';
 import { EditorPage } from '../../../components/EditorPage';
 import { FormDateField } from '../../../components/FormDateField';
+import { FormChoiceField } from '../../../components/FormChoiceField';
 import { FormTextField } from '../../../components/FormTextField';
 import { ROUTES } from '../../../components/routes';
 import { toMonth } from '../../../domain/calendar';
@@ -13,7 +14,6 @@ import { correctSession, createManualSession } from '../../../domain/sessionEntr
 import { useToday } from '../../../hooks/useToday';
 import { useLocale } from '../../../i18n';
 import { sessionsChanged } from '../../../stores/sessions';
-import { SkillField } from '../components/SkillField';
 import { createSessionSchema, MIN_SESSION_DATE } from '../schema';
 
 export function SessionEditorScreen({ navigation, route }) {
@@ -70,7 +70,16 @@ export function SessionEditorScreen({ navigation, route }) {
         minimumDate={MIN_SESSION_DATE}
         maximumDate={today}
       />
-      <SkillField form={form} />
+      <FormChoiceField
+        form={form}
+        name="skillId"
+        label={t('editor.skill')}
+        options={SKILL_IDS.map(value => ({
+          value,
+          icon: value,
+          label: t(`common:skill.${value}`),
+        }))}
+      />
     </EditorPage>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { ROUTES } from '../../components/routes';
 import { getBook } from '../../content/industries';
 import { showToast } from '../../design-system';
@@ -11,7 +11,6 @@ import {
   isTooShortToLog,
   needsConfirmation,
 } from '../../domain/bookTimer';
-import { countAnswers } from '../../domain/quiz';
 import { toMinutes } from '../../domain/studyTime';
 import { useDialog } from '../../hooks/useDialog';
 import { useIsForeground } from '../../hooks/useIsForeground';
@@ -25,14 +24,8 @@ import {
   selectTimedBookId,
   startBookTimer,
 } from '../../stores/bookTimer';
-import { selectLatestAnswers } from '../../stores/quizResults';
 
 const POLL_INTERVAL_MS = 250;
-
-/** Returns `{ understoodCount, queuedCount }` for quiz `items`. */
-export function useAnswerCounts(items) {
-  return useSelector(state => countAnswers(items, selectLatestAnswers(state)), shallowEqual);
-}
 
 /** Returns the timer if it belongs to `bookId`, and otherwise an idle one. */
 export function useBookTimer(bookId) {
