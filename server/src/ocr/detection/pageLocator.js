@@ -23,7 +23,7 @@ const MIN_REGION_COUNT = 4;
 const MAX_SURVEY_SCALE = 1.5;
 const MIN_LINE_HEIGHT_RATIO = 0.65;
 const EDGE_IMAGE_TEXT_SPAN = 1000;
-const MAX_PAGE_AREA = 1_900_000;
+const MAX_PAGE_AREA = 1_600_000;
 const PAGE_MARGIN_IN_LINES = 3;
 
 function scaleImage(image, scale) {

@@ -57,7 +57,10 @@ function toRegion(component, width) {
  * box and as a rotated rectangle; the line itself extends `margin` beyond the core on every side.
  */
 export async function createTextDetector() {
-  const session = await createSession(fuseBlocks(await readFile(modelPaths.detectionPath)));
+  // An arena would keep the memory of the largest page ever seen, rounded up to a power of two.
+  const session = await createSession(fuseBlocks(await readFile(modelPaths.detectionPath)), {
+    enableCpuMemArena: false,
+  });
 
   async function detectRegions(image) {
     const outputs = await session.run({ x: createImageTensor([image], image.width) });

@@ -3,6 +3,7 @@ import ort from 'onnxruntime-node';
 
 // The models are small: more threads than this only add synchronization.
 const MAX_THREAD_COUNT = 4;
+const SCALED_LEVELS = Float32Array.from({ length: 256 }, (_, level) => level / 127.5 - 1);
 
 /** Loads an ONNX model from a path or from bytes. */
 export function createSession(model, options = {}) {
@@ -17,6 +18,14 @@ export function createSession(model, options = {}) {
   });
 }
 
+function copyPixels(pixels, width, plane, planeWidth) {
+  for (let y = 0; y < pixels.length / width; y += 1) {
+    for (let x = 0; x < width; x += 1) {
+      plane[y * planeWidth + x] = SCALED_LEVELS[pixels[y * width + x]];
+    }
+  }
+}
+
 /**
  * Packs greyscale images of one height into the PP-OCR input tensor: three equal channels scaled
  * to -1..1, padded on the right with zeros to `width`.
@@ -27,12 +36,7 @@ export function createImageTensor(images, width) {
   const data = new Float32Array(images.length * 3 * planeSize);
   images.forEach((image, index) => {
     const offset = index * 3 * planeSize;
-    const copiedWidth = Math.min(width, image.width);
-    for (let y = 0; y < height; y += 1) {
-      for (let x = 0; x < copiedWidth; x += 1) {
-        data[offset + y * width + x] = image.pixels[y * image.width + x] / 127.5 - 1;
-      }
-    }
+    copyPixels(image.pixels, image.width, data.subarray(offset), width);
     data.copyWithin(offset + planeSize, offset, offset + planeSize);
     data.copyWithin(offset + 2 * planeSize, offset, offset + planeSize);
   });

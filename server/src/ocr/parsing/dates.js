@@ -16,7 +16,7 @@ const DATE_PATTERNS = [
   String.raw`${START}${YEAR} ?(?<separator>[./-]) ?(?<month>\d\d?) ?\k<separator> ?(?<day>\d\d?)`,
   String.raw`${START}(?<first>\d\d?)(?<separator>[./-])(?<second>\d\d?)\k<separator>(?<year>(?:19|20)?\d\d)(?!\d)`,
   String.raw`${START}${YEAR} ?[./-] ?(?<month>\d\d?)${END}(?: ?月? ?(?<suffix>[分度]))?`,
-  String.raw`${START}(?<month>\d\d?) ?[/-] ?${YEAR}${END}(?!-\d)`,
+  String.raw`${START}(?<![/-]\w?)(?<month>\d\d?) ?[/-] ?${YEAR}${END}(?!-\d)`,
   String.raw`${START}(?<year>20[23]\d)(?<month>\d\d)${END}`,
   String.raw`${START}${DAY}(?: of)?[ /-]?${MONTH_NAME},?[ /-]?${YEAR}${END}`,
   String.raw`${START}${DAY}(?<separator>[ /-])${MONTH_NAME}\k<separator>(?<year>\d\d)${END}`,

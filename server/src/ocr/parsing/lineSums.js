@@ -3,6 +3,7 @@ import { DEDUCTION_ROLES, EARNING_ROLES, UNCLASSIFIED_ROLES } from './roles.js';
 // A refund's minus sign is easily missed, or is not printed at all.
 const REVERSIBLE_ROLES = [...DEDUCTION_ROLES, 'payReduction', 'unknown'];
 const MAX_COST = 3;
+const MAX_LINE_COUNT = 60;
 const MAX_SUM_COUNT = 4000;
 const MAX_EXPLANATION_COUNT = 4;
 // The cost of each way in which a sum can depart from adding up every expected line.
@@ -77,6 +78,7 @@ function* traceLines({ steps }) {
 function createLineSums(entries, section) {
   const roles = [...section.expectedRoles, ...section.optionalRoles];
   const sums = groupByLabel(entries.filter(entry => roles.includes(entry.role) && entry.value > 0))
+    .slice(0, MAX_LINE_COUNT)
     .map(group => listChoices(group, section))
     .reduce(extendSums, new Map([[0, { cost: 0, steps: [] }]]));
 

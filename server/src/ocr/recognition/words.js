@@ -56,6 +56,13 @@ function chooseReading(japaneseCharacters, stockCharacters) {
   return { ...chosen, digitConfidence: Math.min(chosen.digitConfidence, DISPUTED_CONFIDENCE) };
 }
 
+/** Replaces letters that stand for 0 and 1 inside a number or a date, as in O8/l2/2027. */
+function restoreDigits(text) {
+  return text.replace(/(?<![A-Za-z])[\dOolI.,/]{3,}(?![A-Za-z])/g, run =>
+    /\d.*\d/.test(run) ? run.replace(/[Oo]/g, '0').replace(/[lI]/g, '1') : run,
+  );
+}
+
 /**
  * Splits one line's readings into words at `gaps`, which are spans of a line image `imageWidth`
  * wide. A word is a part of `line` with its `text` and the confidence of its weakest letter and
@@ -70,6 +77,7 @@ export function createWords(line, { japanese, stock }, gaps, imageWidth) {
     const reading = chooseReading(japanese.filter(isInWord), stock.filter(isInWord));
     const left = toPageX(gapBefore?.right ?? 0);
     const right = toPageX(gapAfter?.left ?? imageWidth);
-    return reading.text === '' ? [] : [{ ...line, left, right, ...reading }];
+    const text = restoreDigits(reading.text);
+    return text === '' ? [] : [{ ...line, left, right, ...reading, text }];
   });
 }

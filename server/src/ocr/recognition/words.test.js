@@ -29,6 +29,10 @@ describe('createWords', () => {
     assert.equal(readWords('9,011.40', '9,O11.40')[0].text, '9,011.40');
   });
 
+  test('restores digits that both heads read as letters', () => {
+    assert.equal(readWords('Paid O8/l2/2027', 'Paid O8/l2/2027')[0].text, 'Paid 08/12/2027');
+  });
+
   test('doubts digits on which the heads disagree', () => {
     assert.equal(hasReliableDigits(readWords('26,500', '28,500')[0]), false);
   });
