@@ -134,6 +134,15 @@ async function refinePage(detector, image, { regions, toImage }, lineHeight) {
   return { ...page, regions: await detector.detectRegions(page) };
 }
 
+/** A survey of very small print misses text, or takes whole columns for lines. */
+function wasSurveyMisleading({ regions, width, height }, lineHeight) {
+  const { left, top, right, bottom } = getBoundingBox(regions);
+  const isCropped = Math.min(left, top, width - right, height - bottom) < lineHeight;
+  const isSideways = sum(regions.map(getHeight)) > sum(regions.map(getWidth));
+  const actualHeight = median(regions.map(region => region.thickness + 2 * region.margin));
+  return isCropped || isSideways || actualHeight < MIN_LINE_HEIGHT_RATIO * lineHeight;
+}
+
 /**
  * Finds the printed area of `image`, or null when it has almost no text. The page is a grey image
  * with level rows, which may be upside down, its text `regions`, and the homography `toImage`.
@@ -141,12 +150,7 @@ async function refinePage(detector, image, { regions, toImage }, lineHeight) {
 export async function findPage(detector, image, { surveyArea, lineHeight }) {
   const survey = await surveyImage(detector, image, surveyArea);
   const page = await refinePage(detector, image, survey, lineHeight);
-  if (!page) return null;
-
-  // A survey of very small print takes whole columns for lines, and so misjudges angle and size.
-  const isSideways = sum(page.regions.map(getHeight)) > sum(page.regions.map(getWidth));
-  const actualHeight = median(page.regions.map(region => region.thickness + 2 * region.margin));
-  return isSideways || actualHeight < MIN_LINE_HEIGHT_RATIO * lineHeight
+  return page && wasSurveyMisleading(page, lineHeight)
     ? refinePage(detector, image, page, lineHeight)
     : page;
 }

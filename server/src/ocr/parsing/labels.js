@@ -72,5 +72,6 @@ export function isRoleCertain(phrase) {
   // A long match cannot be an accident, and a short label that is no term may have lost a kanji.
   if (findTermRole(phrase.text) || !isJapanese(phrase.text))
     return length > 4 || hasReliableLetters(phrase);
-  return length > 3 && hasReliableLetters(phrase);
+  const hasSpecificKeyword = findKeywordRole(phrase.text.replace('手当', '')) === phrase.role;
+  return hasSpecificKeyword || (length > 3 && hasReliableLetters(phrase));
 }

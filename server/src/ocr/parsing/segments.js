@@ -7,7 +7,7 @@ const MAX_DATE_PART_GAP = 4;
 function isSplitNumber(left, right) {
   const pair = `${left.text}|${right.text}`;
   const gap = getGapX(left, right);
-  if (/\d[.,]\|\d|\d\|[.,]\d/.test(pair)) return gap < 1.3;
+  if (/\d[.,]\|\d|\d\|[.,]\d|\d\|,$|^,\|\d/.test(pair)) return gap < 1.3;
   if (/^[¥▲△-]?\d\|\d[.,]?$|,\d{1,2}\|\d{1,2}円?$/.test(pair)) return gap < 0.9;
   return /^[¥▲△-]?\d{1,3}\|\d{3}円?$/.test(pair) && gap < 0.6;
 }
