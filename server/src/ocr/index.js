@@ -5,8 +5,10 @@ export { RecognizerError } from './RecognizerError.js';
 const WORKER_ENVIRONMENT = {
   // ONNX Runtime reads this while it loads, so it cannot be set from inside the worker.
   ORT_DISABLE_TELEMETRY: '1',
-  // Limits glibc's per-thread arenas, which fragment under libvips.
+  // Without these, glibc fragments its heaps and keeps the memory of the largest scan.
   MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: String(2 * 1024 * 1024),
+  MALLOC_TRIM_THRESHOLD_: String(16 * 1024 * 1024),
 };
 
 /**

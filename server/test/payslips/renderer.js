@@ -73,8 +73,8 @@ async function addCameraArtifacts(scene, random) {
 }
 
 /**
- * Starts Chromium. `renderImage` draws a layout as a 'scan' (PNG), or as a 'photo', a 'turned' photo
- * or a photo of 'curled' paper (JPEG).
+ * Starts Chromium. `renderImage` draws a layout as a 'scan' (PNG), or as a 'photo', a 'turned'
+ * photo or a photo of 'curled' paper (JPEG).
  */
 export async function createRenderer() {
   const browser = await chromium.launch({ executablePath: findChromium() });

@@ -6,7 +6,7 @@ const measureText = text => COLUMN_WIDTH * (text.length + text.replace(/[ -ÿ]/g
 
 /**
  * Turns monospaced text into the words that the page reader would return for it. A Japanese
- * character is two columns wide, "|" is a vertical rule, and "?" after a word lowers its confidence.
+ * character is two columns wide, "|" is a vertical rule, and "?" after a word makes it doubtful.
  */
 export function createWordsFromText(text, { linePitch = LINE_PITCH } = {}) {
   return text.split('\n').flatMap((line, row) => {

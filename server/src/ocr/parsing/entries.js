@@ -1,94 +1,9 @@
-import {
-  getBoundingBox,
-  getCenterX,
-  getCenterY,
-  getHeight,
-  getOverlapX,
-  getOverlapY,
-} from '../boxes.js';
-import { minBy } from '../statistics.js';
-import { findTermRole } from './labels.js';
-import { findNearestAbove, getGapX, getGapY, isAbove, isSameCell, listLeftOf } from './layout.js';
-import { TOTAL_ROLES } from './roles.js';
+import { getBoundingBox, getOverlapX, getOverlapY } from '../boxes.js';
+import { findNearestAbove, isAbove, listLeftOf } from './layout.js';
+import { assignLabels, findTokenAbove, isCumulativeHeading, isItemLabel } from './pairing.js';
 
-const MAX_GAP_ABOVE = 3;
-const MAX_COLUMN_OFFSET = 12;
-// A summary card may print the name of a total under its figure.
-const CAPTION_COST = 0.95;
 const COLUMN_ROLES = ['currentColumn', 'quantityColumn', 'cumulative'];
 const SECTION_ROLES = ['currentColumn', 'earningsHeading', 'deductionsHeading'];
-// Added to the cost of pairing, so that a number prefers the name of an item to other text.
-const ROLE_COSTS = {
-  unknown: 0.8,
-  unreadable: 0.8,
-  earningsHeading: 1.5,
-  deductionsHeading: 1.5,
-  heading: 3,
-  currentColumn: 3,
-  quantityColumn: 3,
-};
-
-/** Whether a phrase, like "YTD" or 累計, qualifies other figures without naming an item. */
-function isCumulativeHeading(phrase) {
-  return findTermRole(phrase.text.replace(/\(.+/, '')) === 'cumulative';
-}
-
-function getRoleCost(phrase) {
-  return isCumulativeHeading(phrase) ? ROLE_COSTS.heading : (ROLE_COSTS[phrase.role] ?? 0);
-}
-
-/** How far a token is from being directly above a number, which is often right-aligned. */
-function getCostAbove(token, number) {
-  const offset = getGapX(token, number);
-  const offsetWeight = getCenterX(token) < getCenterX(number) ? 0.04 : 0.4;
-  const sideCost = getCenterX(token) < getCenterX(number) ? 0.25 : 0.6;
-  return 0.25 * getGapY(token, number) + (offset < 0 ? 0 : sideCost + offsetWeight * offset);
-}
-
-function findTokenAbove(number, tokens, maxGap) {
-  const candidates = tokens.filter(
-    token =>
-      isAbove(token, number) &&
-      getGapY(token, number) < maxGap &&
-      getGapX(token, number) < MAX_COLUMN_OFFSET &&
-      isSameCell(token, number),
-  );
-  return minBy(candidates, token => getCostAbove(token, number));
-}
-
-function listPairings(number, tokens) {
-  const [left] = listLeftOf(number, tokens);
-  const above = findTokenAbove(number, tokens, MAX_GAP_ABOVE);
-  const caption = tokens.find(
-    token =>
-      TOTAL_ROLES.includes(token.role) &&
-      isAbove(number, token) &&
-      getGapY(number, token) < 1 &&
-      getOverlapX(number, token) > 0,
-  );
-  const pairings = [];
-  if (left?.role) {
-    const misalignment = Math.abs(getCenterY(left) - getCenterY(number)) / getHeight(number);
-    pairings.push({ label: left, cost: 0.002 * getGapX(left, number) + 0.2 * misalignment });
-  }
-  if (above?.role) pairings.push({ label: above, cost: 0.2 + getCostAbove(above, number) });
-  if (caption) pairings.push({ label: caption, cost: CAPTION_COST });
-  return pairings.map(({ label, cost }) => ({ number, label, cost: cost + getRoleCost(label) }));
-}
-
-/** Gives each label to at most one neighboring number, cheapest pairing first. */
-function assignLabels(numbers, tokens) {
-  const pairings = numbers.flatMap(number => listPairings(number, tokens));
-  const labels = new Map();
-  const usedLabels = new Set();
-  for (const { number, label, cost } of pairings.sort((a, b) => a.cost - b.cost)) {
-    if (cost < ROLE_COSTS.heading && !labels.has(number) && !usedLabels.has(label)) {
-      labels.set(number, label);
-      usedLabels.add(label);
-    }
-  }
-  return labels;
-}
 
 /** Returns the phrase at the top of the column of numbers that contains `number`. */
 function findColumnHeader(number, phrases, numbers) {
@@ -101,14 +16,14 @@ function findColumnHeader(number, phrases, numbers) {
   );
   const headers = column
     .sort((a, b) => b.top - a.top)
-    .map(other => findTokenAbove(other, [...phrases, ...column], MAX_GAP_ABOVE));
+    .map(other => findTokenAbove(other, [...phrases, ...column]));
   return headers.find(header => COLUMN_ROLES.includes(header?.role)) ?? overlapping;
 }
 
 /**
  * Pairs each amount with its label. An entry has the amount's `value`, `isNegative`, `box` and
- * `digitConfidence`; its `label` and that label's `role`; `isQuantity` for a column of hours or rates;
- * and `isUnderCumulativeHeading`. Amounts in a year-to-date row or column are left out.
+ * `digitConfidence`; its `label` and that label's `role`; `isQuantity` for a column of hours or
+ * rates; and `isUnderCumulativeHeading`. Amounts in a year-to-date row or column are left out.
  */
 export function findEntries({ phrases, numbers }) {
   const tokens = [...phrases, ...numbers];
@@ -127,7 +42,7 @@ export function findEntries({ phrases, numbers }) {
   function findLabel(number, rowPhrase, header) {
     const assigned = labels.get(number);
     // In a table, the label of a row also covers the numbers after its first.
-    if (labelsBeside.has(rowPhrase) && (!assigned || getRoleCost(assigned) > 0)) return rowPhrase;
+    if (labelsBeside.has(rowPhrase) && !(assigned && isItemLabel(assigned))) return rowPhrase;
     return assigned ?? (rowPhrase?.role === 'currentColumn' ? header : undefined);
   }
 

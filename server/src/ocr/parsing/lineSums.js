@@ -24,7 +24,7 @@ function groupByLabel(entries) {
   return [...groups.values()];
 }
 
-/** Lists the ways in which the amounts of one label can take part in a sum: one of them, or none. */
+/** Lists the ways in which one label can take part in a sum: with one of its amounts, or none. */
 function listChoices(group, { expectedRoles, getSign }) {
   const amounts = group.filter(entry => !entry.isQuantity && !entry.isUnderCumulativeHeading);
   const hasExpectedRole = expectedRoles.includes(group[0].role);

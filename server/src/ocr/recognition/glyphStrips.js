@@ -9,7 +9,7 @@ const MAX_GLYPH_ASPECT = 1.7;
 
 const isGlyph = box => getWidth(box) < MAX_GLYPH_ASPECT * getHeight(box);
 
-/** Groups crops, each `{ box, lineImage }`, so that single characters of a row and cell are together. */
+/** Groups crops, each `{ box, lineImage }`, putting the single characters of a cell together. */
 export function groupIntoStrips(crops) {
   const strips = [];
   for (const crop of crops.toSorted((a, b) => a.box.left - b.box.left)) {
@@ -35,7 +35,7 @@ export function pasteStrip(strip) {
   return { pixels, width, height: LINE_HEIGHT };
 }
 
-/** Returns the characters that were read from crop `index` of a strip, in that crop's coordinates. */
+/** Returns the characters read from crop `index` of a strip, in that crop's coordinates. */
 export function sliceCharacters(characters, strip, index) {
   const left = sum(strip.slice(0, index).map(crop => crop.lineImage.width));
   const right = index === strip.length - 1 ? Infinity : left + strip[index].lineImage.width;

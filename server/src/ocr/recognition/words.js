@@ -2,6 +2,7 @@ import { getCenterX, getWidth } from '../boxes.js';
 
 // The stock head has no class for these, or rarely reads them.
 const JAPANESE_HEAD_ONLY = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}▲△£€₹]/u;
+const LETTER_IN_NUMBER = /\d[.,]?[A-Za-z]+[.,]?\d+[.,]|[.,]\d+[Oo](?![A-Za-z])/;
 const MIN_SCRIPT_CONFIDENCE = 0.7;
 const DISPUTED_CONFIDENCE = 0.6;
 
@@ -35,6 +36,13 @@ function needsJapaneseHead(japaneseCharacters, stockText) {
   );
 }
 
+function hasBetterDigits(japanese, stock) {
+  if (getDigits(japanese) === '' || japanese.text.includes('〓')) return false;
+  if (LETTER_IN_NUMBER.test(stock.text)) return true;
+  const isPlainNumber = !/[A-Za-z]{2}/.test(stock.text);
+  return isPlainNumber && japanese.digitConfidence > stock.digitConfidence;
+}
+
 /** Takes Latin text and plain numbers from the stock head, which was trained on photographs. */
 function chooseReading(japaneseCharacters, stockCharacters) {
   const japanese = joinCharacters(japaneseCharacters);
@@ -48,11 +56,7 @@ function chooseReading(japaneseCharacters, stockCharacters) {
     };
   }
 
-  const hasLetterInNumber = /\d[.,]?[A-Za-z]+[.,]?\d+[.,]|[.,]\d+[Oo](?![A-Za-z])/.test(stock.text);
-  const isNumber = hasLetterInNumber || !/[A-Za-z]{2}/.test(stock.text);
-  const isStockWeaker = hasLetterInNumber || stock.digitConfidence < japanese.digitConfidence;
-  const chosen =
-    isNumber && isStockWeaker && /^[^〓]*\d[^〓]*$/.test(japanese.text) ? japanese : preferred;
+  const chosen = hasBetterDigits(japanese, stock) ? japanese : preferred;
   return { ...chosen, digitConfidence: Math.min(chosen.digitConfidence, DISPUTED_CONFIDENCE) };
 }
 
