@@ -7,6 +7,7 @@ import { findComponents } from './components.js';
 
 const SIZE_MULTIPLE = 32;
 const MAX_SIDE = 4096;
+const MAX_ARENA_SIDE = 928;
 const PIXEL_THRESHOLD = 0.3;
 const REGION_THRESHOLD = 0.5;
 const MIN_REGION_AREA = 6;
@@ -57,12 +58,13 @@ function toRegion(component, width) {
  * box and as a rotated rectangle; the line itself extends `margin` beyond the core on every side.
  */
 export async function createTextDetector() {
-  // An arena would keep the memory of the largest page ever seen, rounded up to a power of two.
-  const session = await createSession(fuseBlocks(await readFile(modelPaths.detectionPath)), {
-    enableCpuMemArena: false,
-  });
+  const model = fuseBlocks(await readFile(modelPaths.detectionPath));
+  // An arena speeds up the usual pages, but would keep the memory of the largest one for good.
+  const arenaSession = await createSession(model);
+  const largePageSession = await createSession(model, { enableCpuMemArena: false });
 
   async function detectRegions(image) {
+    const session = image.pixels.length > MAX_ARENA_SIDE ** 2 ? largePageSession : arenaSession;
     const outputs = await session.run({ x: createImageTensor([image], image.width) });
     const probabilities = outputs[session.outputNames[0]].data;
     return findComponents(createMask(probabilities), image.width)
@@ -71,5 +73,11 @@ export async function createTextDetector() {
       .map(component => toRegion(component, image.width));
   }
 
+  // Grows the arena to its full size before the first scan.
+  await detectRegions({
+    pixels: new Uint8Array(MAX_ARENA_SIDE ** 2),
+    width: MAX_ARENA_SIDE,
+    height: MAX_ARENA_SIDE,
+  });
   return { detectRegions };
 }

@@ -69,6 +69,7 @@ function isValidReading({ year, month, day }) {
  * two readings, told apart by `order`.
  */
 export function findDates(text) {
+  if (!/\d/.test(text)) return [];
   const dates = [];
   let unclaimed = text;
   for (const pattern of DATE_PATTERNS) {
