@@ -34,11 +34,11 @@ export function useComebackSession({ startImmediately }) {
     startRound();
   }
 
-  function answerRound(recalled) {
+  function answerRound(recalled, endTimestamp = Date.now()) {
     // A tap and the timeout can both arrive before the next render.
     if (answeredPromptRef.current === prompt) return;
     answeredPromptRef.current = prompt;
-    const round = createRound({ ...prompt, id: nanoid(), recalled, endTimestamp: Date.now() });
+    const round = createRound({ ...prompt, id: nanoid(), recalled, endTimestamp });
     setResults([...results, { reply: prompt.reply, ...dispatch(recordRound(round)) }]);
     setStage('revealed');
     if (results.length + 1 === ROUNDS_PER_SESSION) dispatch(markDrillFinished());
@@ -69,7 +69,9 @@ export function useComebackSession({ startImmediately }) {
     return () => clearTimeout(timer);
   }, [stage]);
 
-  const handleTimeout = useEffectEvent(() => answerRound(false));
+  const handleTimeout = useEffectEvent(() =>
+    answerRound(false, prompt.startTimestamp + ROUND_TIMEOUT_MS),
+  );
   useEffect(() => {
     if (stage !== 'prompt') return undefined;
     const remainingMs = prompt.startTimestamp + ROUND_TIMEOUT_MS - Date.now();

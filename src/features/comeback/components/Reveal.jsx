@@ -42,7 +42,12 @@ export function Reveal({ result: { reply, round } }) {
         <Typography variant="label" color="muted">
           {reply.customerLine}
         </Typography>
-        <Typography variant="spokenStrong">{reply.reply}</Typography>
+        <Stack gap="xxs">
+          <Typography variant="tag" color="accent">
+            {t('common:yourReply')}
+          </Typography>
+          <Typography variant="spokenStrong">{reply.reply}</Typography>
+        </Stack>
         <PillRow justify="flex-end">
           <Pill icon="speaker" label={t('listen')} onPress={speakReply} />
         </PillRow>
