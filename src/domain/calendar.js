@@ -1,5 +1,6 @@
 // A "date" is a local calendar date as 'YYYY-MM-DD'. It does not change with the time zone.
 // A "timestamp" is milliseconds since the epoch.
+// Date.parse reads a date as UTC, where every day has the same length.
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
@@ -21,12 +22,11 @@ export function toMonth(date) {
 }
 
 export function shiftDate(date, dayCount) {
-  return toLocalDate(addDays(parseISO(date), dayCount));
+  return toIsoString(Date.parse(date) + dayCount * millisecondsInDay).slice(0, 10);
 }
 
 /** Returns `endDate - startDate` in calendar days. */
 export function countDaysBetween(startDate, endDate) {
-  // Date.parse reads a date-only string as UTC, where every day has the same length.
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 

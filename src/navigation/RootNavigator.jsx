@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { ROUTES } from '../components/routes';
 import { useTheme } from '../design-system';
 import { useSetting } from '../hooks/useSetting';
@@ -20,6 +20,8 @@ function renderScreens(routes) {
 
 export function RootNavigator() {
   const [isOnboarded] = useSetting('onboarded');
+  // The main screens mount in a background render, but unmount at once when the data is erased.
+  const showsMainScreens = useDeferredValue(isOnboarded) && isOnboarded;
   const { colors, colorScheme } = useTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -30,7 +32,7 @@ export function RootNavigator() {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {/* The keys close a screen that both groups have when onboarding starts or ends. */}
-        {isOnboarded ? (
+        {showsMainScreens ? (
           <Stack.Group navigationKey="main">
             <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
             {renderScreens(SCREENS)}

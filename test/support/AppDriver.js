@@ -24,6 +24,7 @@ export class AppDriver {
     await this.load(options);
     if (!options.sample) await this.tap(this.t('onboarding:getStarted'));
     await this.getControl(this.t('tab.Learn')).waitFor();
+    await this.waitForContent();
   }
 
   /** Locates the controls with the accessible name `name`: a whole string or a RegExp. */

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { gapStyles } from '../propStyles';
 import { createStyles } from '../theme';
 import { radius, shadows, spacing } from '../tokens/layout';
 import { Touchable } from './Touchable';
@@ -7,7 +8,7 @@ import { Touchable } from './Touchable';
 export function Card({ gap = 'md', style, ...props }) {
   const styles = useStyles();
   const Container = props.onPress ? Touchable : View;
-  return <Container style={[styles.card, { gap: spacing[gap] }, style]} {...props} />;
+  return <Container style={[styles.card, gapStyles[gap], style]} {...props} />;
 }
 
 const useStyles = createStyles(colors => ({

@@ -1,13 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../tokens/layout';
+import { alignStyles, gapStyles } from '../propStyles';
 
 /** A column. `gap` is a spacing key; `fill` takes the remaining space of its parent. */
 export function Stack({ gap = 'md', align, fill = false, style, ...props }) {
   return (
-    <View
-      style={[{ gap: spacing[gap], alignItems: align }, fill && styles.fill, style]}
-      {...props}
-    />
+    <View style={[gapStyles[gap], alignStyles[align], fill && styles.fill, style]} {...props} />
   );
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
-import { useTheme } from '../theme';
+import { mapToStyles, textAlignStyles } from '../propStyles';
+import { createStyles } from '../theme';
 import { containsJapanese, getFontStyle, TEXT_VARIANTS } from '../tokens/typography';
 
 /**
@@ -7,14 +8,15 @@ import { containsJapanese, getFontStyle, TEXT_VARIANTS } from '../tokens/typogra
  * the text, not the interface language, so Japanese always gets Japanese glyph shapes.
  */
 export function Typography({ variant = 'body', color = 'text', align, style, children, ...props }) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const isJapanese = containsJapanese(String(children));
   return (
     <Text
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       style={[
         isJapanese ? japaneseStyles[variant] : latinStyles[variant],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        textAlignStyles[align],
         style,
       ]}
       {...props}
@@ -23,6 +25,13 @@ export function Typography({ variant = 'body', color = 'text', align, style, chi
     </Text>
   );
 }
+
+const useColorStyles = createStyles(colors =>
+  mapToStyles(
+    'color',
+    Object.entries(colors).filter(([, value]) => typeof value === 'string'),
+  ),
+);
 
 function createVariantStyles(isJapanese) {
   const variants = Object.keys(TEXT_VARIANTS);

@@ -76,6 +76,7 @@ export function OnboardingScreen({ navigation }) {
       <View style={[styles.footer, { marginBottom: insets.bottom }]}>
         <Button
           label={t('getStarted')}
+          isBusy={form.formState.isSubmitSuccessful}
           onPress={form.handleSubmit(finishOnboarding, () => scrollRef.current.scrollToEnd())}
         />
       </View>

@@ -1,4 +1,4 @@
-import { Section } from '../../../design-system';
+import { DeferredContent, Section } from '../../../design-system';
 import { GROSS_PARTS } from '../../../domain/salary';
 import { useLocale } from '../../../i18n';
 import { AmountField } from './AmountField';
@@ -8,7 +8,7 @@ import { TakeHomeField } from './TakeHomeField';
 export function SalaryFields({ form }) {
   const { t } = useLocale('salary');
   return (
-    <>
+    <DeferredContent>
       <TakeHomeField form={form} />
       <AmountField form={form} name="gross" />
       <AmountField form={form} name="deductions" />
@@ -19,6 +19,6 @@ export function SalaryFields({ form }) {
           <AmountField key={name} form={form} name={name} />
         ))}
       </Section>
-    </>
+    </DeferredContent>
   );
 }

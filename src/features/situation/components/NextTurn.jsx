@@ -1,6 +1,6 @@
 import { ReplyChoiceCard } from '../../../components/ReplyChoiceCard';
 import { SpeechBubble } from '../../../components/SpeechBubble';
-import { FadeIn, Typography, useAnnouncement } from '../../../design-system';
+import { DeferredContent, FadeIn, Typography, useAnnouncement } from '../../../design-system';
 import { useLocale } from '../../../i18n';
 
 /** The customer's next line and the replies to choose from. */
@@ -13,11 +13,13 @@ export function NextTurn({ node, onChoose }) {
       <Typography color="muted" align="center">
         {t('choosePrompt')}
       </Typography>
-      {node.options.map((option, index) => (
-        <FadeIn key={option.id} index={index}>
-          <ReplyChoiceCard option={option} onPress={() => onChoose(option)} />
-        </FadeIn>
-      ))}
+      <DeferredContent>
+        {node.options.map((option, index) => (
+          <FadeIn key={option.id} index={index}>
+            <ReplyChoiceCard option={option} onPress={() => onChoose(option)} />
+          </FadeIn>
+        ))}
+      </DeferredContent>
     </>
   );
 }

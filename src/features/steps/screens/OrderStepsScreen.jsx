@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { CourseSwitch } from '../../../components/CourseSwitch';
 import { StackPage } from '../../../components/StackPage';
 import { listStepCards } from '../../../content/steps';
-import { spacing, useAnnouncement } from '../../../design-system';
+import { DeferredContent, spacing, useAnnouncement } from '../../../design-system';
 import { useStudyClock } from '../../../hooks/useStudyClock';
 import { useLocale } from '../../../i18n';
 import { markDrillFinished } from '../../../stores/finishedDrillDates';
@@ -39,7 +39,9 @@ export function OrderStepsScreen() {
       <View style={styles.courseSwitch}>
         <CourseSwitch />
       </View>
-      <StepPager key={course} cards={cards} pageIndex={pageIndex} onPageChange={showPage} />
+      <DeferredContent key={course}>
+        <StepPager cards={cards} pageIndex={pageIndex} onPageChange={showPage} />
+      </DeferredContent>
     </StackPage>
   );
 }
