@@ -5,6 +5,7 @@ import App from '../src/app/App';
 import { resolveLanguage } from '../src/i18n';
 import { createFakeBackend } from './fakeBackend';
 import './page.css';
+import { installSample } from './samples';
 import { createBrowserServices } from './services';
 import { createLocale } from './services/locale';
 import { browserViews } from './views';
@@ -23,10 +24,7 @@ async function startApp() {
       : createBackend({ baseUrl: `${window.location.origin}/api` }),
   };
 
-  if (sampleName) {
-    const { installSample } = await import('./samples');
-    await installSample(services.storage, sampleName, language);
-  }
+  if (sampleName) await installSample(services.storage, sampleName, language);
 
   // The phone has every font installed, so load them all now: none may need the network later.
   document.fonts.forEach(font => font.load());

@@ -20,10 +20,10 @@ export function AppShell() {
         <ErrorBoundary createBackupText={createBackupText}>
           <DialogProvider>
             <RootNavigator />
+            <ToastHost />
           </DialogProvider>
         </ErrorBoundary>
       </WriteFailureBanner>
-      <ToastHost />
     </AppearanceProvider>
   );
 }

@@ -3,8 +3,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, DeferredContent, Row, spacing, Stack, Typography } from '../design-system';
 import { PageScrollView } from './PageScrollView';
 
-/** The frame of a tab's root screen: a large title under a caption, then scrolling content. */
-export function TabPage({ caption, title, headerAction, floatingButton, children }) {
+/**
+ * The frame of a tab's root screen: a large title under a caption, then scrolling content.
+ * `initialContent` is painted with the title, and `children` in the next render.
+ */
+export function TabPage({
+  caption,
+  title,
+  headerAction,
+  floatingButton,
+  initialContent,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -19,6 +29,7 @@ export function TabPage({ caption, title, headerAction, floatingButton, children
           </Stack>
           {headerAction}
         </Row>
+        {initialContent}
         <DeferredContent>{children}</DeferredContent>
       </PageScrollView>
       {floatingButton}

@@ -25,18 +25,22 @@ export function HomeScreen({ navigation }) {
           onPress={() => navigation.navigate(ROUTES.goalEditor)}
         />
       }
+      initialContent={
+        <>
+          <CourseSwitch />
+          <TodayCard today={today} />
+          <MenuCard>
+            <MenuItem
+              icon="objection"
+              title={t('common:screen.addObjection')}
+              subtitle={t('addObjectionHint')}
+              onPress={() => navigation.navigate(ROUTES.objectionEditor)}
+            />
+          </MenuCard>
+          <StudyTime today={today} />
+        </>
+      }
     >
-      <CourseSwitch />
-      <TodayCard today={today} />
-      <MenuCard>
-        <MenuItem
-          icon="objection"
-          title={t('common:screen.addObjection')}
-          subtitle={t('addObjectionHint')}
-          onPress={() => navigation.navigate(ROUTES.objectionEditor)}
-        />
-      </MenuCard>
-      <StudyTime today={today} />
       <ActiveGoals today={today} />
       <ClosedGoals today={today} />
       <WeeklyReviewCard today={today} />

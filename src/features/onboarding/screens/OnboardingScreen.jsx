@@ -77,7 +77,9 @@ export function OnboardingScreen({ navigation }) {
         <Button
           label={t('getStarted')}
           isBusy={form.formState.isSubmitSuccessful}
-          onPress={form.handleSubmit(finishOnboarding, () => scrollRef.current.scrollToEnd())}
+          onPress={form.handleSubmit(finishOnboarding, () =>
+            scrollRef.current.scrollToEnd({ animated: false }),
+          )}
         />
       </View>
     </KeyboardSafeView>
