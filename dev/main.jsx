@@ -5,7 +5,7 @@ import App from '../src/app/App';
 import { resolveLanguage } from '../src/i18n';
 import { createFakeBackend } from './fakeBackend';
 import './page.css';
-import { installSample } from './samples';
+import { hasSample } from './samples/hasSample';
 import { createBrowserServices } from './services';
 import { createLocale } from './services/locale';
 import { browserViews } from './views';
@@ -24,7 +24,10 @@ async function startApp() {
       : createBackend({ baseUrl: `${window.location.origin}/api` }),
   };
 
-  if (sampleName) await installSample(services.storage, sampleName, language);
+  if (sampleName && !(await hasSample(services.storage))) {
+    const { installSample } = await import('./samples');
+    await installSample(services.storage, sampleName, language);
+  }
 
   // The phone has every font installed, so load them all now: none may need the network later.
   document.fonts.forEach(font => font.load());

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
-import { createCSSAnimatedComponent, cubicBezier, useReducedMotion } from 'react-native-reanimated';
+import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { motion } from '../tokens/motion';
 
-const AnimatedPressable = createCSSAnimatedComponent(Pressable);
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const SPRING_TRANSITION = {
   transitionProperty: 'transform',
