@@ -1,5 +1,5 @@
 /** Failures that the client detects itself. */
-export const CLIENT_ERROR_CODES = Object.freeze({
+const CLIENT_ERROR_CODES = Object.freeze({
   network: 'network',
   timeout: 'timeout',
   cancelled: 'cancelled',

@@ -23,3 +23,8 @@ export function copyRecordMap(recordsById) {
   for (const id of Object.keys(recordsById)) copy[id] = recordsById[id];
   return copy;
 }
+
+/** Whether `value` is an object other than null or an array. */
+export function isObject(value) {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}

@@ -1,4 +1,4 @@
-export const PAYSLIP_PHOTO_PATH = 'server/test/payslips/fixtures/ja-photo.jpg';
+const PAYSLIP_PHOTO_PATH = 'server/test/payslips/fixtures/ja-photo.jpg';
 
 /** Fills the open editor. The keys of `texts` are field names, such as `takeHome`. */
 export async function fillPayFields(app, texts) {

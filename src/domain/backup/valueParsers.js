@@ -2,6 +2,7 @@
 // These replace yup here because a backup holds over 100,000 records.
 import { parseISO } from 'date-fns/parseISO';
 import { BackupError } from './BackupError';
+import { isObject } from '../collections';
 
 const ID_PATTERN = /^[\w-]{1,64}$/;
 const DATE_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
@@ -14,7 +15,7 @@ export function throwInvalidValue(reason, path) {
   throw new BackupError('invalidValue', { reason, path });
 }
 
-export function createParser(isValid, reason = 'invalid') {
+function createParser(isValid, reason = 'invalid') {
   return value => {
     if (!isValid(value)) throwInvalidValue(value === undefined ? 'missing' : reason);
     return value;
@@ -51,9 +52,7 @@ const parseString = createParser(value => typeof value === 'string');
 
 export const parseBoolean = createParser(value => typeof value === 'boolean');
 export const parseArray = createParser(Array.isArray);
-export const parseObject = createParser(
-  value => typeof value === 'object' && value !== null && !Array.isArray(value),
-);
+const parseObject = createParser(isObject);
 export const parseDate = createStringParser(isExistingDate, 'impossibleDate');
 
 const parseCanonicalInstant = createStringParser(isCanonicalInstant, 'impossibleDate');

@@ -1,3 +1,4 @@
+import { isObject } from '../../domain/collections';
 import {
   COLLECTION_NAMES,
   DOCUMENT_NAMES,
@@ -9,7 +10,6 @@ import { StorageError } from './StorageError';
 
 export const FIRST_GENERATION = 1;
 
-const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value);
 const isChunk = value =>
   Array.isArray(value) && value.every(record => typeof record?.id === 'string');
 
